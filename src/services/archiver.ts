@@ -1,0 +1,3 @@
+import type { Archiver } from '../types/archiver';
+
+export const archiver: Archiver = {};

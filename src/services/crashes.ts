@@ -1,0 +1,3 @@
+import type { Crashes } from '../types/crashes';
+
+export const crashes: Crashes = {};

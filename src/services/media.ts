@@ -1,0 +1,3 @@
+import type { MediaServices } from '../types/media';
+
+export const media: MediaServices = {};

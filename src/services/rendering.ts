@@ -1,0 +1,3 @@
+import type { Rendering } from '../types/rendering';
+
+export const rendering: Rendering = {};

@@ -1,0 +1,3 @@
+import type { SyncServices } from '../types/sync';
+
+export const sync: SyncServices = {};

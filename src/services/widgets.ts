@@ -1,0 +1,3 @@
+import type { Widgets } from '../types/widgets';
+
+export const widgets: Widgets = {};

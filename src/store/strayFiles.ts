@@ -1,0 +1,3 @@
+import type { Watcher } from './state';
+
+export const watchStrayFiles: Watcher = () => () => {};

@@ -1,0 +1,1 @@
+export const syncStatusReducer = (state: null = null): null => state;

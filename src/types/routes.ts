@@ -1,0 +1,28 @@
+// The stack's screens and their parameters.
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { Shelf } from './model';
+
+export type Routes = {
+  Home: undefined;
+  Cabinets: undefined;
+  Review: undefined;
+  Settings: undefined;
+  /** Without `ideaId` it starts a new idea. */
+  Editor: { ideaId?: string; cabinetId?: string; listen?: boolean } | undefined;
+  Shelf: { shelf: Shelf };
+  CabinetForm: { cabinetId?: string } | undefined;
+  Search: undefined;
+  Export: { ideaId: string };
+  Paywall: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,5 @@
+import type { SyncServices } from '../src/types/sync';
+
+export const createStandInSync = (
+  _query: URLSearchParams,
+): SyncServices => ({});
