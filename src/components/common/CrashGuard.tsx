@@ -1,0 +1,4 @@
+import React from 'react';
+
+export const CrashGuard: React.FC<React.PropsWithChildren> = ({ children }) =>
+  children;
