@@ -1,0 +1,100 @@
+// Finds where a newer transcript has finished repeating an older one, though it may have revised it.
+import { outsideWords, wordsIn, type Word } from './words';
+
+/** Only the end of the older text is compared, so the work does not grow with the dictation. */
+const COMPARED = 160;
+
+const DIGITS = new Map<string, string>([
+  ...'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'
+    .split(' ')
+    .map((word, value): [string, string] => [word, String(value)]),
+  ...'twenty thirty forty fifty sixty seventy eighty ninety'
+    .split(' ')
+    .map((word, index): [string, string] => [word, `${index + 2}0`]),
+  ...[...'零一二三四五六七八九'].map((word, value): [string, string] => [
+    word,
+    String(value),
+  ]),
+  ...Object.entries({
+    hundred: '00',
+    thousand: '000',
+    dollars: '',
+    percent: '',
+    两: '2',
+    十: '1',
+    百: '00',
+  }),
+]);
+
+export interface Alignment {
+  /** The offset in the newer text after which its words are new. */
+  end: number;
+  /** The share of the older text's letters that changed: 0 for a repeat, 1 for unrelated text. */
+  change: number;
+}
+
+function lettersOf({ text }: Word, asDigits: boolean): string {
+  const letters = text.toLowerCase().replace(/['’.,:-]/g, '');
+  return (asDigits ? DIGITS.get(letters) : undefined) ?? letters;
+}
+
+/** Passes the marks and line breaks after a word, as far as the older text ended with its own. */
+function pastMarks(
+  text: string,
+  position: number,
+  olderEnding: string,
+): number {
+  const [, marks, space] =
+    /^([.,!?;:…。，、！？；：)）”」]*)(\s*)/.exec(
+      text.slice(position, position + 20),
+    ) ?? [];
+  if (olderEnding.includes('\n')) return position + marks.length + space.length;
+  return olderEnding.trim() === '' ? position : position + marks.length;
+}
+
+export function align(older: string, newer: string): Alignment {
+  if (
+    newer.startsWith(older) &&
+    outsideWords(newer, older.length) === older.length
+  )
+    return { end: older.length, change: 0 };
+
+  const cropped = older.length > COMPARED;
+  const drift = COMPARED + Math.floor(older.length / 20);
+  const from = cropped ? Math.max(0, older.length - COMPARED - drift) : 0;
+  const olderWords = wordsIn(older, cropped ? older.length - COMPARED : 0);
+  const newerWords = wordsIn(newer, from, older.length + drift);
+  if (olderWords.length === 0) return { end: 0, change: 1 };
+
+  // Recognisers turn "twenty five" into "25" after the fact.
+  const digitsIn = (words: Word[]): number =>
+    words.filter(word => /\d/.test(word.text)).length;
+  const asDigits = digitsIn(olderWords) !== digitsIn(newerWords);
+  const wanted = olderWords.map(word => lettersOf(word, asDigits)).join('');
+
+  // costs[i] is the edit distance from the first i wanted letters to the newer text read so far.
+  const costs = Array.from({ length: wanted.length + 1 }, (_, index) => index);
+  let best = { end: 0, cost: wanted.length };
+  for (const word of newerWords) {
+    const letters = lettersOf(word, asDigits);
+    for (let at = 0; at < letters.length; at++) {
+      let diagonal = costs[0];
+      if (!cropped) costs[0]++;
+      for (let index = 1; index <= wanted.length; index++) {
+        const replaced = diagonal + Number(wanted[index - 1] !== letters[at]);
+        diagonal = costs[index];
+        costs[index] = Math.min(replaced, diagonal + 1, costs[index - 1] + 1);
+      }
+    }
+    const cost = costs[wanted.length];
+    const nearer =
+      Math.abs(word.end - older.length) <= Math.abs(best.end - older.length);
+    if (cost < best.cost || (cost === best.cost && nearer))
+      best = { end: word.end, cost };
+  }
+  const ending = older.slice(olderWords[olderWords.length - 1].end);
+  return {
+    end: pastMarks(newer, best.end, ending),
+    change: best.cost / Math.max(1, wanted.length),
+  };
+}
