@@ -20,6 +20,7 @@ export const hue = {
   warmWash: adaptiveColour('#FEF5DC', '#3B3018'),
   goodInk: adaptiveColour('#047857', '#6EE7B7'),
   goodWash: adaptiveColour('#E3F9EF', '#16352C'),
+  star: '#D9860B',
   highlight: adaptiveColour('#FDE68A', '#6B5410'),
   onFill: '#FFFFFF',
   /** Behind toasts, full-size photos and video. */
@@ -53,6 +54,7 @@ export const TOUCH = 44;
 export const typeScale = {
   title: { fontSize: 24, lineHeight: 31, fontWeight: '700' },
   heading: { fontSize: 18, lineHeight: 25, fontWeight: '700' },
+  aside: { fontSize: 22, lineHeight: 32 },
   prose: { fontSize: 17, lineHeight: 26 },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 22 },

@@ -63,7 +63,9 @@ export class Dictation {
     this.listener.restart();
   }
 
+  /** Does nothing until there is a language that this device recognises. */
   start(): void {
+    if (this.locale === '') return;
     this.dismissTrouble();
     void this.listener.start();
   }

@@ -51,7 +51,8 @@ const viewOf = ({ body, ...rest }: DraftContent): DraftView => ({
 });
 
 const textIn = (view: DraftView, field: Field): string =>
-  field === 'title' ? view.title : view.stretches[field];
+  // A field can outlive its stretch by one render.
+  field === 'title' ? view.title : (view.stretches[field] ?? '');
 
 function withSplice(view: DraftView, field: Field, splice: Splice): DraftView {
   const text = spliced(textIn(view, field), splice);
@@ -63,6 +64,9 @@ function withSplice(view: DraftView, field: Field, splice: Splice): DraftView {
     ),
   };
 }
+
+const placesOf = ({ attachments }: DraftContent): string =>
+  attachments.map(({ id, order }) => `${id}@${order}`).join();
 
 // The keyboard's own dictation can leave its placeholder character behind.
 const clean = (text: string): string => text.replace(/\uFFFC/g, '');
@@ -219,14 +223,19 @@ export class Draft {
   /** Takes a newer stored version, such as one from sync, unless there are changes to save. */
   adopt(content: DraftContent): void {
     if (this.dirty) return;
-    const next = viewOf(content);
-    const { title, stretches, caret } = this.current;
-    const sameText =
-      title === next.title &&
-      stretches.length === next.stretches.length &&
-      stretches.every((text, index) => text === next.stretches[index]);
-    this.show({ ...next, caret: sameText ? caret : undefined });
-    if (!sameText) this.userActions.emit({ type: 'rearrange' });
+    const { title, body, ...rest } = content;
+    // The view may differ from what it saved, by words that wait to be shown, so compare what was saved.
+    const mine = this.content();
+    if (
+      title === mine.title &&
+      body === mine.body &&
+      placesOf(content) === placesOf(mine)
+    ) {
+      this.show({ ...this.current, ...rest });
+    } else {
+      this.show(viewOf(content));
+      this.userActions.emit({ type: 'rearrange' });
+    }
   }
 
   content(): DraftContent {

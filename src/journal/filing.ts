@@ -66,19 +66,31 @@ export function refile(
   return merged;
 }
 
-export function recentIds(filing: readonly Filed[]): string[] {
-  const ids: string[] = [];
+/** The newest `count` entries that pass the test. */
+export function firstFiled(
+  filing: readonly Filed[],
+  test: (entry: Filed) => boolean,
+  count: number,
+): Filed[] {
+  const entries: Filed[] = [];
   for (
     let index = 0;
-    index < filing.length && ids.length < RECENT_IDEAS;
+    index < filing.length && entries.length < count;
     index++
   ) {
-    if (!filing[index].archived) ids.push(filing[index].id);
+    if (test(filing[index])) entries.push(filing[index]);
   }
-  return ids;
+  return entries;
 }
 
-export const shelfOf = (cabinetId: string): Shelf => `cabinet:${cabinetId}`;
+export const recentOf = (filing: readonly Filed[]): Filed[] =>
+  firstFiled(filing, entry => !entry.archived, RECENT_IDEAS);
+
+export const recentIds = (filing: readonly Filed[]): string[] =>
+  recentOf(filing).map(({ id }) => id);
+
+export const shelfOf = (cabinetId?: string): Shelf =>
+  cabinetId === undefined ? 'unfiled' : `cabinet:${cabinetId}`;
 
 export const cabinetIdOf = (shelf: Shelf): string | undefined =>
   shelf.startsWith('cabinet:') ? shelf.slice('cabinet:'.length) : undefined;
@@ -123,8 +135,6 @@ export function countShelves(
     ['favourites', favourites],
     ['archived', archived],
   ]);
-  homes.forEach((count, home) =>
-    counts.set(home ? shelfOf(home) : 'unfiled', count),
-  );
+  homes.forEach((count, home) => counts.set(shelfOf(home), count));
   return counts;
 }

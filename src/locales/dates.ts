@@ -26,3 +26,6 @@ export function dayLabel(moment: Moment): string {
     ? inPattern(moment, i18next.t('common.dayPattern'))
     : dateLabel(moment);
 }
+
+/** The local day as `YYYY-MM-DD`. */
+export const isoDay = (moment: Moment): string => format(moment, 'yyyy-MM-dd');

@@ -1,5 +1,56 @@
-const en = {};
+const en = {
+  title: 'Title',
+  body: 'Idea',
+  bodyPrompt: 'What’s on your mind?',
+  bodyAfter: 'Text after attachment {{number}}',
+  keepWriting: 'Keep writing',
+  cabinet: 'Cabinet: {{name}}',
+  chooseCabinet: 'File in',
+  favourite: 'Favourite',
+  unfavourite: 'Unfavourite',
+  archive: 'Archive',
+  unarchive: 'Unarchive',
+  favourited: 'Added to Favourites',
+  unfavourited: 'Removed from Favourites',
+  archived: 'Archived',
+  unarchived: 'Moved out of the archive',
+  attach: 'Add an attachment',
+  export: 'Export',
+  more: 'More',
+  delete: 'Delete idea',
+  deleteQuestion: 'Delete this idea?',
+  deleteWarning: 'Its text and attachments will be gone for good.',
+  tooLong:
+    'That would pass the limit of 200,000 characters, so it was not added. Go on in a new idea.',
+  gone: 'This idea is gone',
+  goneHelp: 'It has been deleted.',
+};
 
-const zh: typeof en = {};
+const zh: typeof en = {
+  title: '标题',
+  body: '想法',
+  bodyPrompt: '在想什么？',
+  bodyAfter: '第 {{number}} 个附件之后的文字',
+  keepWriting: '继续写',
+  cabinet: '柜子：{{name}}',
+  chooseCabinet: '放入柜子',
+  favourite: '收藏',
+  unfavourite: '取消收藏',
+  archive: '归档',
+  unarchive: '取消归档',
+  favourited: '已收藏',
+  unfavourited: '已取消收藏',
+  archived: '已归档',
+  unarchived: '已取消归档',
+  attach: '添加附件',
+  export: '导出',
+  more: '更多',
+  delete: '删除想法',
+  deleteQuestion: '删除这个想法？',
+  deleteWarning: '它的文字和附件将被永久删除。',
+  tooLong: '这会超过 200,000 字的上限，因此没有添加。请在新想法中继续。',
+  gone: '这个想法已不存在',
+  goneHelp: '它已被删除。',
+};
 
 export const editor = { en, zh };

@@ -1,5 +1,60 @@
-const en = {};
+const en = {
+  progress: 'Card {{place}} of {{total}}',
+  seen: 'Seen',
+  undo: 'Undo the last swipe',
+  open: 'Open this idea',
+  page: 'Page {{page}} of {{pages}}',
+  nextPage: 'Next page',
+  previousPage: 'Previous page',
+  restart: 'Start again',
+  restartQuestion: 'Start a new round?',
+  restartHelp:
+    'The cards that you have gone longest without seeing come first.',
+  finished: 'That’s every card',
+  finishedHelp_one:
+    'You met {{count}} idea again. New ones join the next round.',
+  finishedHelp_other:
+    'You met {{count}} ideas again. New ones join the next round.',
+  nothing: 'Nothing to review',
+  nothingHelp: 'Ideas that you capture come back here, one card at a time.',
+  nothingInScope: 'No idea fits the scope that you chose.',
+  scope: 'Scope',
+  scopeTitle: 'What to review',
+  favouritesOnly: 'Favourites only',
+  cabinets: 'Cabinets',
+  dates: 'Date range',
+  from: 'From',
+  to: 'To',
+  begin_one: 'Review {{count}} idea',
+  begin_other: 'Review {{count}} ideas',
+};
 
-const zh: typeof en = {};
+const zh: typeof en = {
+  progress: '第 {{place}} 张，共 {{total}} 张',
+  seen: '看过了',
+  undo: '撤销上一次滑动',
+  open: '打开这个想法',
+  page: '第 {{page}} 页，共 {{pages}} 页',
+  nextPage: '下一页',
+  previousPage: '上一页',
+  restart: '重新开始',
+  restartQuestion: '开始新的一轮？',
+  restartHelp: '最久没看过的卡片会排在最前面。',
+  finished: '全部看完了',
+  finishedHelp_one: '你重温了 {{count}} 个想法。新想法会加入下一轮。',
+  finishedHelp_other: '你重温了 {{count}} 个想法。新想法会加入下一轮。',
+  nothing: '没有可回顾的内容',
+  nothingHelp: '记下的想法会在这里一张张地回来。',
+  nothingInScope: '没有想法符合所选的范围。',
+  scope: '范围',
+  scopeTitle: '回顾范围',
+  favouritesOnly: '仅收藏',
+  cabinets: '柜子',
+  dates: '日期范围',
+  from: '从',
+  to: '到',
+  begin_one: '回顾 {{count}} 个想法',
+  begin_other: '回顾 {{count}} 个想法',
+};
 
 export const review = { en, zh };

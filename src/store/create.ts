@@ -1,9 +1,11 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
+import { FoldedTexts } from '../journal/finder';
 import { SoundTurns } from '../journal/soundTurns';
 import { Vault } from '../journal/vault';
 import type { Services } from '../types/services';
 import { Emitter } from '../utils/emitter';
 import { statusChanged } from './journal';
+import { watchTexts } from './search';
 import {
   rootReducer,
   type JournalDispatch,
@@ -22,6 +24,7 @@ export function createJournalApp(services: Services): JournalApp {
     services,
     vault: new Vault(services.databases, services.clock),
     sound: new SoundTurns(),
+    folded: new FoldedTexts(),
     drafts: new Map(),
     changes: new Emitter(),
     watch(select, onChange) {
@@ -49,5 +52,6 @@ export function createJournalApp(services: Services): JournalApp {
     if (store.getState().journal.unsaved === stored)
       store.dispatch(statusChanged({ unsaved: !stored }));
   });
+  store.dispatch(watchTexts);
   return { store, runtime };
 }

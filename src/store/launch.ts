@@ -4,6 +4,7 @@ import { watchLeaving } from './drafts';
 import { watchLanguage } from './language';
 import { openJournal } from './load';
 import { watchEntitlement } from './pro';
+import { watchScope } from './review';
 import type { Watcher } from './state';
 import { watchStrayFiles } from './strayFiles';
 import { watchSync } from './sync';
@@ -13,6 +14,7 @@ const WATCHERS: Watcher[] = [
   watchLanguage,
   watchLeaving,
   watchEntitlement,
+  watchScope,
   watchStrayFiles,
   watchLeftovers,
   watchWidgets,

@@ -1,6 +1,6 @@
 // Reading the journal. Tombstones never come out of these.
 import { createSelector } from '@reduxjs/toolkit';
-import { countShelves } from '../journal/filing';
+import { countShelves, recentOf } from '../journal/filing';
 import { rowOf, rowsOf } from '../journal/table';
 import type { Attachment, Cabinet, Idea, Settings } from '../types/model';
 import type { RootState } from './state';
@@ -56,3 +56,5 @@ export const selectShelfCounts = createSelector(
   [selectFiling, selectCabinetIds],
   countShelves,
 );
+
+export const selectRecent = createSelector([selectFiling], recentOf);

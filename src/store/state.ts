@@ -6,6 +6,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Draft } from '../journal/draft';
+import type { FoldedTexts } from '../journal/finder';
 import type { Change } from '../journal/format';
 import type { SoundTurns } from '../journal/soundTurns';
 import type { Vault } from '../journal/vault';
@@ -30,6 +31,7 @@ export interface Runtime {
   services: Services;
   vault: Vault;
   sound: SoundTurns;
+  folded: FoldedTexts;
   /** The open drafts by idea id, and how many holders each has. */
   drafts: Map<string, { draft: Draft; holders: number; close: () => void }>;
   /** Every change to the journal, just after the store has it. */

@@ -34,6 +34,8 @@ export const attachmentSchema = z.object({
   kind: z.enum(['photo', 'video', 'audio', 'file']),
   /** `IDEA_ID/FILE`, relative to the journal's media folder. */
   localPath: z.string().regex(/^[\w-]{1,64}\/[\w-]{1,64}(\.\w{1,16})?$/),
+  /** Names the file on the sync server when that is not `id`: a conflict copy shares its source's. */
+  fileId: idSchema.optional(),
   /** The name that the file came with. */
   name: z.string(),
   mime: z.string(),

@@ -10,7 +10,8 @@ export type Routes = {
   /** Without `ideaId` it starts a new idea. */
   Editor: { ideaId?: string; cabinetId?: string; listen?: boolean } | undefined;
   Shelf: { shelf: Shelf };
-  CabinetForm: { cabinetId?: string } | undefined;
+  /** Without `cabinetId` it makes a cabinet, and files the open idea `forIdeaId` in it. */
+  CabinetForm: { cabinetId?: string; forIdeaId?: string } | undefined;
   Search: undefined;
   Export: { ideaId: string };
   Paywall: undefined;

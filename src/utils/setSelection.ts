@@ -1,0 +1,7 @@
+import type { TextInput } from 'react-native';
+
+export const setSelection = (
+  input: TextInput,
+  start: number,
+  end: number,
+): void => input.setSelection(start, end);

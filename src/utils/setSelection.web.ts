@@ -1,0 +1,8 @@
+import type { TextInput } from 'react-native';
+
+export const setSelection = (
+  input: TextInput,
+  start: number,
+  end: number,
+): void =>
+  (input as unknown as HTMLTextAreaElement).setSelectionRange(start, end);
