@@ -1,0 +1,5 @@
+// Keeps the phone from locking itself during slow work.
+import { appModule } from './appModule';
+
+export const keepScreenAwake = (on: boolean): void =>
+  appModule().keepScreenAwake(on);
