@@ -1,5 +1,112 @@
-const en = {};
+const en = {
+  sheet: 'Add to this idea',
+  sources: {
+    library: 'Photo or video',
+    photo: 'Take a photo',
+    video: 'Film a video',
+    audio: 'Record audio',
+    documents: 'Choose a file',
+  },
+  adding: 'Adding to this idea…',
+  dropped_one: '1 attachment was not added',
+  dropped_other: '{{count}} attachments were not added',
+  troubles: {
+    camera:
+      'Camera access is off. Allow it in Settings to take photos and videos.',
+    microphone:
+      'Microphone access is off. Allow it in Settings to record sound.',
+    microphoneBusy:
+      'The microphone could not be opened. If you are on a call, try again after it.',
+    noCamera: 'This device has no camera. Choose from your library instead.',
+    diskFull:
+      'Storage is full. Your text is kept. Free some space and try again.',
+    limit:
+      'An idea holds up to {{most}} attachments. Remove one, or start a new idea.',
+    unreadable:
+      'It could not be read. If it is in iCloud, download it first and try again.',
+    interrupted:
+      'Recording was interrupted. What you recorded is in this idea.',
+  },
+  recording: 'Recording',
+  finishRecording: 'Stop and keep recording',
+  throwAway: 'Discard recording',
+  throwAwayAsk: 'Discard this recording?',
+  throwAwayYes: 'Discard',
+  openPhoto: 'Open photo',
+  openFile: 'Open {{name}}',
+  playVideo: 'Play video, {{length}}',
+  play: 'Play recording',
+  pause: 'Pause recording',
+  position: 'Position in recording',
+  positionOf: '{{position}} of {{length}}',
+  unplayable: 'This could not be played.',
+  unshowable: 'This photo could not be shown.',
+  unopened: 'This file could not be opened.',
+  missing: 'The file is missing from this device.',
+  awaited: 'Not on this device yet. It will arrive with sync.',
+  options: 'Move or remove: {{name}}',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+  remove: 'Remove',
+  removeAsk: {
+    photo: 'Remove this photo?',
+    video: 'Remove this video?',
+    audio: 'Remove this recording?',
+    file: 'Remove this file?',
+  },
+  forGood: 'This cannot be undone.',
+};
 
-const zh: typeof en = {};
+const zh: typeof en = {
+  sheet: '添加到这条想法',
+  sources: {
+    library: '照片或视频',
+    photo: '拍照',
+    video: '拍视频',
+    audio: '录音',
+    documents: '选择文件',
+  },
+  adding: '正在添加…',
+  dropped_one: '有 1 个附件未添加',
+  dropped_other: '有 {{count}} 个附件未添加',
+  troubles: {
+    camera: '相机权限已关闭。请在“设置”中允许，才能拍照和拍视频。',
+    microphone: '麦克风权限已关闭。请在“设置”中允许，才能录音。',
+    microphoneBusy: '无法打开麦克风。如果正在通话，请在通话结束后重试。',
+    noCamera: '这台设备没有相机，请从图库中选择。',
+    diskFull: '存储空间已满，文字不受影响。请清理后重试。',
+    limit: '每条想法最多 {{most}} 个附件。请移除一个，或新建一条想法。',
+    unreadable: '无法读取。如果它在 iCloud 中，请先下载再重试。',
+    interrupted: '录音被中断，已录下的部分保存在这条想法中。',
+  },
+  recording: '正在录音',
+  finishRecording: '停止并保留录音',
+  throwAway: '放弃录音',
+  throwAwayAsk: '放弃这段录音？',
+  throwAwayYes: '放弃',
+  openPhoto: '查看照片',
+  openFile: '打开 {{name}}',
+  playVideo: '播放视频，{{length}}',
+  play: '播放录音',
+  pause: '暂停播放',
+  position: '录音进度',
+  positionOf: '{{position}}，共 {{length}}',
+  unplayable: '无法播放。',
+  unshowable: '无法显示这张照片。',
+  unopened: '无法打开这个文件。',
+  missing: '这台设备上找不到该文件。',
+  awaited: '还不在这台设备上，同步后会出现。',
+  options: '移动或移除：{{name}}',
+  moveUp: '上移',
+  moveDown: '下移',
+  remove: '移除',
+  removeAsk: {
+    photo: '移除这张照片？',
+    video: '移除这段视频？',
+    audio: '移除这段录音？',
+    file: '移除这个文件？',
+  },
+  forGood: '此操作无法撤销。',
+};
 
 export const media = { en, zh };
