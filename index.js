@@ -5,8 +5,10 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name } from './app.json';
 import { deviceServices } from './src/services';
+import { keepWordsOutOfLogs } from './src/services/quietLogs';
 import { createJournalApp } from './src/store/create';
 
+keepWordsOutOfLogs();
 const app = createJournalApp(deviceServices);
 
 AppRegistry.registerComponent(name, () => () => <App {...app} />);
