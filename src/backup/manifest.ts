@@ -1,4 +1,5 @@
 // The backup's JSON file. docs/backup.md describes it.
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { DAMAGED_PREFIX } from '../journal/format';
 import {
@@ -20,13 +21,26 @@ export const BACKUP_VERSION = 1;
 
 const SYNC_FIELDS = { deleted: true, syncState: true, revision: true } as const;
 
+/** A tool that rewrites JSON may spell an instant another way. Without a zone it would be a guess. */
+const instant = instantSchema.or(
+  z
+    .string()
+    .regex(/:\d\d(\.\d+)?(Z|[+-]\d\d(:?\d\d)?)$/)
+    .transform(text => parseISO(text).toJSON())
+    .pipe(instantSchema),
+);
+const UPDATED = { updatedAt: instant };
+const DATED = { ...UPDATED, createdAt: instant };
+
 /** The records as a backup holds them. */
 export const RECORD_SCHEMAS = {
-  cabinets: cabinetSchema.omit(SYNC_FIELDS),
+  cabinets: cabinetSchema.omit(SYNC_FIELDS).extend(DATED),
   presets: presetSchema,
-  ideas: ideaSchema.omit(SYNC_FIELDS),
-  attachments: attachmentSchema.omit({ ...SYNC_FIELDS, fileId: true }),
-  sightings: sightingSchema,
+  ideas: ideaSchema.omit(SYNC_FIELDS).extend(DATED),
+  attachments: attachmentSchema
+    .omit({ ...SYNC_FIELDS, fileId: true })
+    .extend(UPDATED),
+  sightings: sightingSchema.extend({ at: instant }),
 };
 
 const headerSchema = z.object({
@@ -37,10 +51,10 @@ const headerSchema = z.object({
 const manifestSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
-  createdAt: instantSchema,
+  createdAt: instant,
   homeLine: z.string(),
   reviewSession: reviewSessionSchema.optional(),
-  reviewProgress: reviewProgressSchema.optional(),
+  reviewProgress: reviewProgressSchema.extend(UPDATED).optional(),
   cabinets: z.array(RECORD_SCHEMAS.cabinets),
   presets: z.array(RECORD_SCHEMAS.presets),
   ideas: z.array(RECORD_SCHEMAS.ideas),

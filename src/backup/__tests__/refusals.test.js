@@ -91,6 +91,11 @@ test.each([
     withJson(GOOD, json => delete json.ideas[1].body),
     { reason: 'invalid', place: 'ideas[1].body' },
   ],
+  ...['2026-03-02T21:15:00', '2026-03-02', '2026-02-30T21:15:00Z'].map(time => [
+    `the time ${time}`,
+    withJson(GOOD, json => (json.ideas[0].createdAt = time)),
+    { reason: 'invalid', place: 'ideas[0].createdAt' },
+  ]),
   [
     'two ideas with one id',
     withJson(GOOD, json => (json.ideas[2].id = json.ideas[0].id)),

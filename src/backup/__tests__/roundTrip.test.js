@@ -140,6 +140,17 @@ describe('an archive that was unzipped and zipped again', () => {
       'with a byte-order mark and CRLF',
       withText(FORMAT_1, `\ufeff${textOf(FORMAT_1).replaceAll('\n', '\r\n')}`),
     ],
+    ...[
+      time => time.replace('.000', ''),
+      time => time.replace('T', ' ').replace('Z', '+0000'),
+      time =>
+        new Date(Date.parse(time) + 5.5 * 3_600_000)
+          .toISOString()
+          .replace('Z', '+05:30'),
+    ].map(respell => [
+      `with times such as ${respell('2026-03-02T21:15:00.000Z')}`,
+      withText(FORMAT_1, textOf(FORMAT_1).replace(/[\d-]+T[\d:.]+Z/g, respell)),
+    ]),
   ])('%s restores the same', async (_, archive) => {
     expect(await (await restored(archive)).contents()).toEqual(
       await (await fixturePhone()).contents(),
