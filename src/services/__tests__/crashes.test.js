@@ -14,6 +14,8 @@ import { selectIdea } from '../../store/selectors';
 import { outlineOf } from '../errorOutline';
 import { keepWordsOutOfLogs } from '../quietLogs';
 
+jest.unmock('react-native/Libraries/Core/NativeExceptionsManager');
+
 const MARKER = 'The marmalade lighthouse hums at dawn';
 const TRACE = `
     at drawRow (address at /var/containers/Bundle/Application/1F/IdeaJournal.app/main.jsbundle:1:5000)
