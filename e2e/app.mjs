@@ -41,3 +41,40 @@ export async function expectAccessible(page) {
     serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
   ).toEqual([]);
 }
+
+/** Drags a finger across an element, and returns the function that lifts it. */
+export async function touchDrag(page, target, dx, dy) {
+  const box = await target.boundingBox();
+  const from = { x: box.x + box.width / 2 - dx / 2, y: box.y + box.height / 2 };
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', from);
+  for (let step = 1; step <= 10; step++) {
+    await touch('touchMove', {
+      x: from.x + (dx * step) / 10,
+      y: from.y + (dy * step) / 10,
+    });
+    await page.waitForTimeout(20);
+  }
+  return () => touch('touchEnd');
+}
+
+export const swipe = async (page, target, dx, dy = 0) =>
+  (await touchDrag(page, target, dx, dy))();
+
+/** Delivers a result once the recogniser is running. */
+export async function say(page, text, kind = 'partial') {
+  await page.waitForFunction(() => window.standIns.speech.open);
+  await page.evaluate(event => window.standIns.speech.emit(event), {
+    type: 'result',
+    text,
+    kind,
+  });
+}
+
+export const answer = (page, name) =>
+  page
+    .getByRole('alertdialog')
+    .getByRole('button', { name, exact: true })
+    .click();

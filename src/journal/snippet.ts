@@ -6,7 +6,8 @@ import { fold } from './fold';
 
 const SHOWN = 140;
 /** Folded letters kept before the first match: few enough that a narrow row still shows it. */
-const LEAD = 14;
+const LEAD = { narrow: 24, wide: 10 };
+const WIDE = /[\u1100-\u11ff\u2e80-\uffff]/;
 const STRIDE = 300;
 /** A character always starts at one of these. */
 const SAFE_CUT = /[ \u4e00-\u9fff]/g;
@@ -48,6 +49,15 @@ function approach(
   }
 }
 
+/** Where in the folded text a snippet starts: a little before the match, at a word if one is near. */
+function startBefore(whole: string, match: number): number {
+  const before = whole.slice(Math.max(0, match - LEAD.narrow), match);
+  const lead = WIDE.test(before) ? before.slice(-LEAD.wide) : before;
+  return lead.length === match
+    ? 0
+    : match - lead.length + lead.search(/\s/) + 1;
+}
+
 /** The text from just before its first match, or undefined if no term is in it. */
 export function highlighted(
   text: string,
@@ -58,13 +68,7 @@ export function highlighted(
     ...terms.map(term => whole.indexOf(term)).filter(index => index >= 0),
   );
   if (first === Infinity) return undefined;
-  // Start at a word where one is near.
-  const earliest = Math.max(0, first - LEAD);
-  const start =
-    earliest === 0
-      ? 0
-      : earliest +
-        (whole.slice(earliest, first).search(/\s|$/) % (first - earliest));
+  const start = startBefore(whole, first);
 
   const spans: Span[] = [];
   const near = approach(text, start);

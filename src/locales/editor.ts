@@ -1,5 +1,6 @@
 const en = {
   title: 'Title',
+  titlePrompt: 'Add a title',
   body: 'Idea',
   bodyPrompt: 'What’s on your mind?',
   bodyAfter: 'Text after attachment {{number}}',
@@ -28,6 +29,7 @@ const en = {
 
 const zh: typeof en = {
   title: '标题',
+  titlePrompt: '添加标题',
   body: '想法',
   bodyPrompt: '在想什么？',
   bodyAfter: '第 {{number}} 个附件之后的文字',

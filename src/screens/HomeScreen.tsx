@@ -59,7 +59,13 @@ export const HomeScreen: React.FC<ScreenProps<'Home'>> = ({ navigation }) => {
               glyph="bulb"
               title={t(`home.${empty}`)}
               text={t(`home.${empty}Help`)}
-            />
+            >
+              <PushButton
+                variant="tinted"
+                label={t('home.capture')}
+                onPress={() => navigation.navigate('Editor')}
+              />
+            </EmptyState>
           ) : null
         }
         ListFooterComponent={

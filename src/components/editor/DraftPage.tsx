@@ -81,7 +81,7 @@ export const DraftPage: React.FC<Props> = ({ draft, dictation, autoFocus }) => {
           testID="idea-title"
           field="title"
           aria-label={t('editor.title')}
-          placeholder={t('editor.title')}
+          placeholder={t('editor.titlePrompt')}
           returnKeyType="next"
           submitBehavior="submit"
           blurOnSubmit
@@ -105,6 +105,11 @@ export const DraftPage: React.FC<Props> = ({ draft, dictation, autoFocus }) => {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   page: { flexGrow: 1, paddingHorizontal: 20 },
-  title: { ...typeScale.title, paddingTop: gap.s, paddingBottom: gap.xs },
+  title: {
+    ...typeScale.aside,
+    fontWeight: '600',
+    paddingTop: gap.s,
+    paddingBottom: gap.xs,
+  },
   body: { ...typeScale.prose, paddingTop: 6, paddingBottom: 6 },
 });

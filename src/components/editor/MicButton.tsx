@@ -8,7 +8,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { corner, hue, lift } from '../../constants/tokens';
+import { corner, gap, hue, lift } from '../../constants/tokens';
 import type { Dictation } from '../../dictation/dictation';
 import { useView } from '../../hooks/useView';
 import { Glyph } from '../common/Glyph';
@@ -44,7 +44,7 @@ export const MicButton: React.FC<Props> = ({ dictation }) => {
   }));
 
   return (
-    <View>
+    <View style={styles.room}>
       {listening && <Animated.View style={[styles.halo, pulse]} />}
       <Tappable
         testID="mic"
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     backgroundColor: hue.accent,
     ...lift.card,
   },
+  room: { marginLeft: gap.xs },
   live: { backgroundColor: hue.danger },
   halo: {
     position: 'absolute',

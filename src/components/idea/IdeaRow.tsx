@@ -80,7 +80,10 @@ export const IdeaRow: React.FC<Props> = memo(({ id, terms, dated }) => {
     >
       <GlyphTile glyph={cabinet ? glyph : 'bulb'} colour={colour} />
       <View style={styles.lines}>
-        <Label variant="strong" numberOfLines={text.detail.length > 0 ? 1 : 2}>
+        <Label
+          variant="strong"
+          numberOfLines={text.detail.length > 0 && !terms ? 1 : 2}
+        >
           {drawn(heading)}
         </Label>
         {text.detail.length > 0 && (

@@ -19,7 +19,7 @@ const MEDIA_HEIGHTS = {
   audio: { height: 64 },
   file: { height: 64 },
 };
-/** A short idea is set larger, so that it holds the card. */
+/** A short idea is set larger and near the middle, so that it holds the card. */
 const SHORT = 140;
 
 interface Props {
@@ -27,7 +27,10 @@ interface Props {
   attachments: Attachment[];
 }
 
-export const CardPages: React.FC<Props> = ({ idea: { body }, attachments }) => {
+export const CardPages: React.FC<Props> = ({
+  idea: { title, body },
+  attachments,
+}) => {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [box, setBox] = useState<{ width: number; height: number }>();
@@ -38,10 +41,8 @@ export const CardPages: React.FC<Props> = ({ idea: { body }, attachments }) => {
   const [turned, setTurned] = useState(0);
 
   const flow = useMemo(() => toFlow(body, attachments), [body, attachments]);
-  const { fontSize, lineHeight } =
-    body.length <= SHORT && attachments.length === 0
-      ? typeScale.aside
-      : typeScale.prose;
+  const short = !title && body.length <= SHORT && attachments.length === 0;
+  const { fontSize, lineHeight } = short ? typeScale.aside : typeScale.prose;
   const textStyle = useMemo(
     () => ({
       fontSize: fontSize * fontScale,
@@ -64,6 +65,10 @@ export const CardPages: React.FC<Props> = ({ idea: { body }, attachments }) => {
     return paginate(blocks, box.height, 12);
   }, [box, measured, flow, textStyle]);
   const page = Math.min(turned, pages.length - 1);
+  const inset =
+    short && box && pages.length === 1
+      ? (box.height - pages[0].used) * 0.42
+      : 0;
   const turn = (step: number): void =>
     setTurned((page + step + pages.length) % pages.length);
 
@@ -103,7 +108,7 @@ export const CardPages: React.FC<Props> = ({ idea: { body }, attachments }) => {
           pages[page]?.parts.map(({ tag, lines = [], top, height }, index) => (
             <View
               key={tag?.id ?? index}
-              style={[styles.part, !tag && styles.text, { top }]}
+              style={[styles.part, !tag && styles.text, { top: top + inset }]}
             >
               {tag ? (
                 <AttachmentView attachment={tag} height={height} />

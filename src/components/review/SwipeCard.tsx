@@ -75,8 +75,8 @@ const styles = StyleSheet.create({
   },
   overlay: {
     ...StyleSheet.absoluteFill,
-    justifyContent: 'center',
     padding: gap.l,
+    paddingTop: 72,
     pointerEvents: 'none',
   },
   // Each sits on the side of the card that stays on screen.
