@@ -51,7 +51,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: ['dist', 'ios', 'test-results', 'node_modules'],
+  ignorePatterns: ['dist', '/ios', 'test-results', 'node_modules'],
   rules: {
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'no-void': ['error', { allowAsStatement: true }],

@@ -1,6 +1,7 @@
 // Dictation into one draft: the listener's results become phrases, which the scribe writes.
 import type { Draft } from '../journal/draft';
 import type { SoundTurns } from '../journal/soundTurns';
+import type { AppPhase } from '../types/device';
 import type { Speech } from '../types/speech';
 import type { Clock } from '../utils/clock';
 import { Emitter } from '../utils/emitter';
@@ -22,6 +23,7 @@ export class Dictation {
   readonly levels = new Emitter<number>();
   private current: DictationView = { phase: 'idle', canUndo: false };
   private locale = '';
+  private appPhase: AppPhase = 'active';
   private tracker: PhraseTracker;
   private turn?: Promise<() => void>;
   private readonly scribe: Scribe;
@@ -43,6 +45,7 @@ export class Dictation {
     this.listener = new Listener(speech, clock, {
       prepare: () => this.prepare(),
       locale: () => this.locale,
+      isPrompting: () => this.appPhase === 'inactive',
       onPhase: phase => this.entered(phase),
       onTrouble: trouble => this.update({ trouble }),
       onResult: (text, kind) => this.tracker.hear(text, kind, clock.now()),
@@ -61,6 +64,12 @@ export class Dictation {
     if (locale === this.locale) return;
     this.locale = locale;
     this.listener.restart();
+  }
+
+  /** The background ends dictation, and coming back never reopens the microphone. */
+  setAppPhase(phase: AppPhase): void {
+    this.appPhase = phase;
+    if (phase === 'background') void this.stop('interrupted');
   }
 
   /** Does nothing until there is a language that this device recognises. */

@@ -44,6 +44,8 @@ export interface ListenerHost {
   /** Resolves once the microphone is ours, or with false if it is refused. */
   prepare(): Promise<boolean>;
   locale(): string;
+  /** A system prompt is up, and may be what a silent run is waiting for. */
+  isPrompting(): boolean;
   onPhase(phase: DictationPhase): void;
   onTrouble(trouble: Trouble): void;
   onResult(text: string, kind: ResultKind): void;
@@ -163,6 +165,8 @@ export class Listener {
 
   private giveUpAfter(ms: number, run: Run): void {
     this.alarm.set(ms, () => {
+      if (!run.closing && this.host.isPrompting())
+        return this.giveUpAfter(ms, run);
       run.outcome = 'failure';
       run.handle.abandon();
       this.ended(run);

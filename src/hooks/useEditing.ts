@@ -34,9 +34,9 @@ export function useEditing(
       sound,
       services.clock,
     );
-    const stopWatching = services.lifecycle.listen(phase => {
-      if (phase === 'background') void dictation.stop('interrupted');
-    });
+    const stopWatching = services.lifecycle.listen(phase =>
+      dictation.setAppPhase(phase),
+    );
     setEditing({ draft, dictation });
     return () => {
       stopWatching();

@@ -1,35 +1,37 @@
 import { useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 export interface SheetControl {
-  /** `closing` lasts while the sheet slides away. */
-  phase: 'closed' | 'open' | 'closing';
+  /** A sheet closes by sliding away, and then its modal is dismissed. */
+  phase: 'closed' | 'open' | 'closing' | 'dismissing';
   show(): void;
-  /** Resolves once the sheet is gone, and a native picker or a toast may follow. */
+  /** Resolves once the sheet is gone. iOS shows no picker or alert before that. */
   hide(): Promise<void>;
   /** For the sheet itself to call. */
-  onGone(): void;
+  onSlidAway(): void;
+  onDismissed(): void;
 }
-
-/** iOS refuses to present a picker until the sheet's own modal has been dismissed. */
-const DISMISSAL_MS = 120;
 
 export function useSheet(): SheetControl {
   const [phase, setPhase] = useState<SheetControl['phase']>('closed');
-  const waiting = useRef<(() => void)[]>([]);
+  const waiting = useRef<() => void>(undefined);
   return useMemo(
     () => ({
       phase,
-      show: () => setPhase('open'),
+      show: () => {
+        Keyboard.dismiss();
+        setPhase('open');
+      },
       hide: async () => {
         if (phase === 'closed') return;
-        setPhase('closing');
-        await new Promise<void>(done => waiting.current.push(done));
+        setPhase(now => (now === 'open' ? 'closing' : now));
+        // Only the last choice tapped while it slides is acted on.
+        await new Promise<void>(done => (waiting.current = done));
       },
-      onGone: () => {
+      onSlidAway: () => setPhase('dismissing'),
+      onDismissed: () => {
         setPhase('closed');
-        waiting.current
-          .splice(0)
-          .forEach(done => setTimeout(done, DISMISSAL_MS));
+        waiting.current?.();
       },
     }),
     [phase],

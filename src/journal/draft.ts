@@ -3,7 +3,13 @@ import { MAX_ATTACHMENTS, MAX_TEXT_LENGTH } from '../constants/limits';
 import type { Attachment } from '../types/model';
 import { Alarm, type Clock } from '../utils/clock';
 import { Emitter } from '../utils/emitter';
-import { caretAt, spliced, type Range, type Splice } from './splice';
+import {
+  caretAt,
+  isSameRange,
+  spliced,
+  type Range,
+  type Splice,
+} from './splice';
 import {
   countParagraphs,
   fromFlow,
@@ -154,12 +160,7 @@ export class Draft {
       end: Math.min(caret.end, length),
     };
     const old = this.current.caret;
-    if (
-      old?.field === next.field &&
-      old.start === next.start &&
-      old.end === next.end
-    )
-      return;
+    if (old?.field === next.field && isSameRange(old, next)) return;
     this.show({ ...this.current, caret: next });
     this.userActions.emit({ type: 'caret' });
   }

@@ -6,6 +6,7 @@ import type { Clock } from '../utils/clock';
 import type { Draft, Field } from './draft';
 import {
   caretAt,
+  isSameRange,
   movedBy,
   spliceBetween,
   type Range,
@@ -62,11 +63,7 @@ export class FieldMirror {
   rendered(text: string, caret?: Range): Range | undefined {
     const { newest } = this;
     const sameText = text === newest.text;
-    if (
-      sameText &&
-      (!caret ||
-        (caret.start === newest.caret.start && caret.end === newest.caret.end))
-    )
+    if (sameText && (!caret || isSameRange(caret, newest.caret)))
       return undefined;
     if (!sameText) newest.replacedAt = this.clock.now();
     this.values = [
@@ -104,7 +101,8 @@ export class FieldMirror {
   /** The field's selection event, with the text that it held then. */
   selected(selection: Range, text: string = this.newest.text): void {
     const value = this.candidates().find(one => one.text === text);
-    if (!value) return;
+    // A field repeats its selection as it loses the focus, which must not take the caret back.
+    if (!value || isSameRange(value.caret, selection)) return;
     value.caret = selection;
     const current = this.draft.textOf(this.field);
     if (text === current) {

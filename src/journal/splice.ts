@@ -14,6 +14,9 @@ export const caretAt = (position: number): Range => ({
   end: position,
 });
 
+export const isSameRange = (a: Range, b: Range): boolean =>
+  a.start === b.start && a.end === b.end;
+
 export const spliced = (source: string, { start, end, text }: Splice): string =>
   source.slice(0, start) + text + source.slice(end);
 

@@ -8,6 +8,7 @@ import {
   type StackNavigationOptions,
 } from '@react-navigation/stack';
 import React, { useState } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useJournal } from '../hooks/runtime';
 import { CabinetFormScreen } from '../screens/CabinetFormScreen';
@@ -29,6 +30,8 @@ const Stack = createStackNavigator<Routes>();
 const EVERY_SCREEN: StackNavigationOptions = {
   headerShown: false,
   cardStyle: { flex: 1 },
+  // Otherwise iOS takes a covered tab out of the layout, and its list loses its place. A browser only hides it.
+  detachPreviousScreen: Platform.OS === 'web',
 };
 const STILL: StackNavigationOptions = {
   ...EVERY_SCREEN,
@@ -59,7 +62,10 @@ export const RootStack: React.FC = () => {
       onReady={() => setReady(true)}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={still ? STILL : EVERY_SCREEN}>
+      <Stack.Navigator
+        detachInactiveScreens={false}
+        screenOptions={still ? STILL : EVERY_SCREEN}
+      >
         <Stack.Group screenOptions={TAB}>
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="Cabinets" component={CabinetsScreen} />

@@ -2,17 +2,21 @@
 import React, { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Modal,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { gap, hue } from '../../constants/tokens';
 import type { SheetControl } from '../../hooks/useSheet';
 import { Label } from './Label';
 import { RoundButton } from './RoundButton';
+
+const BACKDROP = { accessible: false, tabIndex: -1 } as const;
 
 interface Props {
   control: SheetControl;
@@ -20,31 +24,31 @@ interface Props {
   children: React.ReactNode;
 }
 
-const OpenSheet: React.FC<Props> = ({ control, title, children }) => {
+const SlidingPanel: React.FC<Props> = ({ control, title, children }) => {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const still = useReducedMotion();
   const sheet = useRef<ActionSheetRef>(null);
-  useEffect(
-    () =>
-      control.phase === 'open' ? sheet.current?.show() : sheet.current?.hide(),
-    [control.phase],
-  );
+  useEffect(() => {
+    if (control.phase === 'open') sheet.current?.show();
+    if (control.phase === 'closing') sheet.current?.hide();
+  }, [control.phase]);
 
   // The library's drag would take the touches of content that has to scroll, so it stays off.
   return (
     <ActionSheet
       ref={sheet}
+      isModal={false}
       animated={!still}
       headerAlwaysVisible
-      onClose={control.onGone}
+      onClose={control.onSlidAway}
       overlayColor={hue.scrim}
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}
-      backdropProps={{ 'aria-label': t('common.close') }}
+      backdropProps={BACKDROP}
     >
       <View style={styles.header}>
-        <Label variant="heading" role="heading" style={styles.title}>
+        <Label variant="heading" role="heading" style={styles.fill}>
           {title}
         </Label>
         <RoundButton
@@ -65,8 +69,27 @@ const OpenSheet: React.FC<Props> = ({ control, title, children }) => {
   );
 };
 
-export const Sheet: React.FC<Props> = props =>
-  props.control.phase === 'closed' ? null : <OpenSheet {...props} />;
+// The modal is ours and not the library's, for its word that iOS has dismissed it.
+export const Sheet: React.FC<Props> = props => {
+  const { control, title } = props;
+  if (control.phase === 'closed') return null;
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      visible={control.phase !== 'dismissing'}
+      onRequestClose={control.hide}
+      onDismiss={control.onDismissed}
+    >
+      <GestureHandlerRootView
+        onAccessibilityEscape={control.hide}
+        style={styles.fill}
+      >
+        <SlidingPanel {...props} />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
 
 const styles = StyleSheet.create({
   sheet: {
@@ -85,6 +108,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: hue.line,
   },
-  title: { flex: 1 },
+  fill: { flex: 1 },
   content: { padding: gap.m, gap: gap.xs },
 });

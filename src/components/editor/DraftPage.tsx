@@ -93,7 +93,11 @@ export const DraftPage: React.FC<Props> = ({ draft, dictation, autoFocus }) => {
         {stretch(0)}
         {attachments.map((attachment, index) => (
           <Fragment key={attachment.id}>
-            <AttachmentBlock draft={draft} attachment={attachment} />
+            <AttachmentBlock
+              draft={draft}
+              attachment={attachment}
+              reveal={reveal}
+            />
             {stretch(index + 1)}
           </Fragment>
         ))}

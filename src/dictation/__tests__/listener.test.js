@@ -62,6 +62,20 @@ test('a dead microphone starts another run, and the words stay', async () => {
   expect([app.input.text, app.speech.runs]).toEqual(['Before. After.', 2]);
 });
 
+test('a run is not given up while a system prompt is showing', async () => {
+  const app = rig();
+  await app.mic();
+  await app.emit({ type: 'level', value: 0 });
+  app.dictation.setAppPhase('inactive');
+  await app.wait(30_000);
+  expect([app.speech.runs, app.speech.open]).toEqual([1, true]);
+  app.dictation.setAppPhase('background');
+  expect([app.speech.open, app.dictation.view().trouble]).toEqual([
+    false,
+    'interrupted',
+  ]);
+});
+
 test('silence never stops it, however quickly it is reported', async () => {
   const app = rig();
   await app.mic();

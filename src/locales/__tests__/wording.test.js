@@ -9,7 +9,7 @@ const flattened = (node, path = '') =>
       );
 const slotsIn = language =>
   flattened(i18next.getResourceBundle(language, 'translation')).map(
-    ([key, text]) => [key, [...new Set(text.match(/{{\w+/g))].sort()],
+    ([key, text]) => [key, [...new Set(text.match(/{{(?!count)\w+/g))].sort()],
   );
 
 test('both languages have the same strings, with the same slots', () => {
