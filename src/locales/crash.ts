@@ -8,7 +8,7 @@ const en = {
 
 const zh: typeof en = {
   title: '出了点问题',
-  kept: '你的想法都还在，包括刚才正在写的那一条。',
+  kept: '你的想法都还在，包括刚才写的那条。',
   lastWordsLost: '你的想法都还在，但最后一秒写下的内容可能没有保存。',
   reopen: '回到我的想法',
 };

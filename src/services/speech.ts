@@ -90,8 +90,21 @@ class Run implements SpeechRun {
   }
 }
 
+let known: string[] = [];
+let asking: Promise<string[]> | undefined;
+
+/** iOS is asked about each language in turn, and a tap on the mic must not wait for that twice. */
+async function locales(): Promise<string[]> {
+  if (!onDevice) return [];
+  asking ??= onDevice.locales().then(tags => {
+    asking = undefined;
+    return (known = tags);
+  });
+  return known.length > 0 ? known : asking;
+}
+
 export const speech: Speech = {
-  locales: async () => onDevice?.locales() ?? [],
+  locales,
   requestAccess: () => permissions.request('microphone'),
   start(locale, listener) {
     newest?.abandon();

@@ -34,6 +34,22 @@ test('lists the on-device languages without a prompt', async () => {
   expect(prompts).toEqual([]);
 });
 
+test('an empty list is asked for again, and a known one answers while it is refreshed', async () => {
+  const { speech, voice } = phone();
+  const answers = [];
+  voice.module.onDeviceLocales = () => new Promise(done => answers.push(done));
+  for (const tags of [[], ['en-US']]) {
+    const both = Promise.all([speech.locales(), speech.locales()]);
+    answers.shift()(tags);
+    expect(await both).toEqual([tags, tags]);
+  }
+  expect(await speech.locales()).toEqual(['en-US']);
+  expect(answers).toHaveLength(1);
+  answers[0](['en-US', 'zh-CN']);
+  await settle();
+  expect(await speech.locales()).toEqual(['en-US', 'zh-CN']);
+});
+
 test('access asks for the microphone alone', async () => {
   const { speech, prompts } = phone();
   const access = speech.requestAccess();
