@@ -53,16 +53,17 @@ function pastMarks(
 }
 
 export function align(older: string, newer: string): Alignment {
+  const compared = Math.max(0, older.length - COMPARED);
   if (
-    newer.startsWith(older) &&
+    newer.startsWith(older.slice(compared), compared) &&
     outsideWords(newer, older.length) === older.length
   )
     return { end: older.length, change: 0 };
 
-  const cropped = older.length > COMPARED;
+  const cropped = compared > 0;
   const drift = COMPARED + Math.floor(older.length / 20);
-  const from = cropped ? Math.max(0, older.length - COMPARED - drift) : 0;
-  const olderWords = wordsIn(older, cropped ? older.length - COMPARED : 0);
+  const from = Math.max(0, compared - drift);
+  const olderWords = wordsIn(older, compared);
   const newerWords = wordsIn(newer, from, older.length + drift);
   if (olderWords.length === 0) return { end: 0, change: 1 };
 

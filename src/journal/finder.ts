@@ -41,6 +41,11 @@ export class FoldedTexts {
   }
 }
 
+const NONE: number[] = [];
+
+const hasEvery = (text: string, terms: string[]): boolean =>
+  terms.every(term => text.includes(term));
+
 interface Scan {
   texts: string[];
   filter: Filter;
@@ -72,31 +77,33 @@ export class Finder {
       last?.texts === texts &&
       last.filter === filter &&
       last.terms.every(old => terms.some(term => term.includes(old)));
-    const [longest, ...others] = terms;
-    const hasOthers = (index: number): boolean =>
-      others.every(term => texts[index].includes(term));
+    const known = narrows ? last.matches : NONE;
+    const longest = terms[0];
+    const alone = terms.length === 1;
 
-    const matches = narrows
-      ? last.matches.filter(
-          index => texts[index].includes(longest) && hasOthers(index),
-        )
-      : [];
+    // Hermes interprets this loop, so it is written with as few calls as it can be.
+    const matches: number[] = [];
+    const entries: Filed[] = [];
+    const total = texts.length;
+    let rechecked = 0;
     let next = narrows ? last.next : 0;
-    const end = matches.length < count ? texts.length : next;
-    while (next < end) {
-      const index = next++;
-      if (
-        texts[index].includes(longest) &&
-        hasOthers(index) &&
-        filter(filing[index]) &&
-        matches.push(index) === count
-      )
-        break;
+    for (let wanted = count; wanted > 0;) {
+      let index: number;
+      if (rechecked < known.length) {
+        index = known[rechecked++];
+        if (!texts[index].includes(longest)) continue;
+      } else {
+        while (next < total && !texts[next].includes(longest)) next++;
+        if (next === total) break;
+        index = next++;
+        if (!filter(filing[index])) continue;
+      }
+      if (!alone && !hasEvery(texts[index], terms)) continue;
+      matches[count - wanted] = index;
+      entries[count - wanted--] = filing[index];
     }
+    if (rechecked < known.length) next = known[rechecked];
     this.last = { texts, filter, terms, matches, next };
-    return {
-      entries: matches.slice(0, count).map(index => filing[index]),
-      complete: next === texts.length && matches.length <= count,
-    };
+    return { entries, complete: next === total };
   }
 }

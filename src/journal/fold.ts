@@ -16,10 +16,11 @@ const PLAIN: Record<string, string> = {
   ı: 'i',
 };
 const ODD = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
-const NOT_ASCII = /[\u0080-\uffff]/;
+/** ASCII and Chinese characters have nothing to fold but case. */
+const NEEDS_MORE = /[\u0080-\u4dff\ua000-\uffff]/;
 
 export function fold(text: string): string {
-  if (!NOT_ASCII.test(text)) return text.toLowerCase();
+  if (!NEEDS_MORE.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -29,7 +30,7 @@ export function fold(text: string): string {
 }
 
 /** The folded terms of a query, longest first, since the longest rules out the most. */
-export const termsOf = (query: string): string[] =>
-  [...new Set(fold(query).split(/\s+/))]
-    .filter(Boolean)
-    .sort((a, b) => b.length - a.length);
+export function termsOf(query: string): string[] {
+  const terms = fold(query).match(/\S+/g) ?? [];
+  return terms.length > 1 ? terms.sort((a, b) => b.length - a.length) : terms;
+}

@@ -11,7 +11,6 @@ import React, {
 import {
   Pressable,
   StyleSheet,
-  Text,
   TextInput,
   View,
   type TextInputProps,
@@ -23,6 +22,7 @@ import type { Draft, Field } from '../../journal/draft';
 import { FieldMirror } from '../../journal/fieldMirror';
 import { caretAt } from '../../journal/splice';
 import { setSelection } from '../../utils/setSelection';
+import { TextBefore } from './TextBefore';
 
 interface Props extends TextInputProps {
   draft: Draft;
@@ -76,13 +76,11 @@ export const DraftField: React.FC<Props> = memo(
       <>
         <View ref={box} collapsable={false} onLayout={measured('whole')}>
           {inside && (
-            <Text
-              aria-hidden
+            <TextBefore
+              text={text.slice(0, caret.end)}
+              style={style}
               onLayout={measured('before')}
-              style={[style, styles.ghost]}
-            >
-              {text.slice(0, caret.end)}.
-            </Text>
+            />
           )}
           <TextInput
             {...rest}
@@ -127,12 +125,5 @@ export const DraftField: React.FC<Props> = memo(
 
 const styles = StyleSheet.create({
   input: { color: hue.ink },
-  ghost: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    opacity: 0,
-    pointerEvents: 'none',
-  },
   below: { flexGrow: 1, minHeight: 96 },
 });

@@ -1,12 +1,14 @@
 // A row that is tapped to open, swiped right to favourite and left to archive.
-import React, { useLayoutEffect, useRef } from 'react';
+import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
-import Swipeable, {
-  SwipeDirection,
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { corner, gap, hue, lift } from '../../constants/tokens';
 import { useMarking, type Mark } from '../../hooks/useMarking';
 import type { Idea } from '../../types/model';
@@ -14,7 +16,27 @@ import { Glyph } from '../common/Glyph';
 import { Label } from '../common/Label';
 import { TONES } from '../common/tones';
 
-const REACH = 72;
+/** Letting go past this counts as a swipe. */
+const REACH = 80;
+const SLOP: [number, number] = [-12, 12];
+
+const BEHIND = {
+  favourite: {
+    glyph: 'star',
+    tone: 'warm',
+    side: { alignItems: 'flex-start' },
+  },
+  archived: {
+    glyph: 'archive',
+    tone: 'tinted',
+    side: { alignItems: 'flex-end' },
+  },
+} as const;
+
+function markOf(offset: number): Mark {
+  'worklet';
+  return offset > 0 ? 'favourite' : 'archived';
+}
 
 interface Props {
   idea: Idea;
@@ -32,67 +54,98 @@ export const SwipeRow: React.FC<Props> = ({
 }) => {
   const { t } = useTranslation();
   const mark = useMarking();
-  const row = useRef<SwipeableMethods>(null);
-  const shownId = useRef(idea.id);
-  // The list recycles a row, open or not, for another idea.
-  useLayoutEffect(() => {
-    if (shownId.current !== idea.id) row.current?.reset();
-    shownId.current = idea.id;
-  }, [idea.id]);
+  const offset = useSharedValue(0);
+  // What lies behind is drawn only during a drag, and only for the idea dragged: the list recycles rows.
+  const [drag, setDrag] = useState<{ id: string; towards: Mark }>();
+  const towards = drag?.id === idea.id ? drag.towards : undefined;
 
   const names = {
     favourite: t(idea.favourite ? 'editor.unfavourite' : 'editor.favourite'),
     archived: t(idea.archived ? 'editor.unarchive' : 'editor.archive'),
   };
   const toggle = (which: Mark): void => mark(idea.id, which, !idea[which]);
-  const behind = (which: Mark): React.ReactNode => {
-    const { ground, ink } = TONES[which === 'favourite' ? 'warm' : 'tinted'];
-    return (
-      <View aria-hidden style={[styles.behind, { backgroundColor: ground }]}>
-        <Glyph name={which === 'favourite' ? 'star' : 'archive'} colour={ink} />
-        <Label variant="caption" colour={ink} numberOfLines={1}>
-          {names[which]}
-        </Label>
-      </View>
-    );
+  const lean = (which?: Mark): void =>
+    setDrag(which && { id: idea.id, towards: which });
+  const release = (which: Mark): void => {
+    if (drag === undefined || towards) toggle(which);
   };
 
+  const gesture = usePanGesture({
+    activeOffsetX: SLOP,
+    failOffsetY: SLOP,
+    onUpdate: ({ translationX }) => {
+      'worklet';
+      if (Math.sign(translationX) !== Math.sign(offset.get()))
+        scheduleOnRN(lean, markOf(translationX));
+      offset.set(translationX);
+    },
+    onDeactivate: ({ translationX, canceled }) => {
+      'worklet';
+      if (!canceled && Math.abs(translationX) > REACH)
+        scheduleOnRN(release, markOf(translationX));
+      offset.set(
+        withTiming(0, { duration: 180 }, finished => {
+          'worklet';
+          if (finished) scheduleOnRN(lean);
+        }),
+      );
+    },
+  });
+  const sliding = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get() }],
+  }));
+
+  const behind = towards && {
+    ...BEHIND[towards],
+    ...TONES[BEHIND[towards].tone],
+  };
   return (
-    <Swipeable
-      ref={row}
-      leftThreshold={REACH}
-      rightThreshold={REACH}
-      overshootFriction={4}
-      containerStyle={styles.container}
-      renderLeftActions={() => behind('favourite')}
-      renderRightActions={() => behind('archived')}
-      onSwipeableWillOpen={direction => {
-        row.current?.close();
-        toggle(direction === SwipeDirection.RIGHT ? 'favourite' : 'archived');
-      }}
-    >
-      <Pressable
-        testID="idea-row"
-        role="button"
-        aria-label={label}
-        accessibilityActions={Object.entries(names).map(([name, text]) => ({
-          name,
-          label: text,
-        }))}
-        onAccessibilityAction={event =>
-          toggle(event.nativeEvent.actionName as Mark)
-        }
-        onPress={onOpen}
-        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-      >
-        {children}
-      </Pressable>
-    </Swipeable>
+    <View>
+      {behind && (
+        <View
+          aria-hidden
+          style={[
+            styles.behind,
+            behind.side,
+            { backgroundColor: behind.ground },
+          ]}
+        >
+          <View style={styles.hint}>
+            <Glyph name={behind.glyph} colour={behind.ink} />
+            <Label variant="caption" colour={behind.ink}>
+              {names[towards]}
+            </Label>
+          </View>
+        </View>
+      )}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={sliding}>
+          <Pressable
+            testID="idea-row"
+            role="button"
+            aria-label={label}
+            accessibilityActions={Object.entries(names).map(([name, text]) => ({
+              name,
+              label: text,
+            }))}
+            onAccessibilityAction={event =>
+              toggle(event.nativeEvent.actionName as Mark)
+            }
+            onPress={() => towards || onOpen()}
+            style={({ pressed }) => [
+              styles.row,
+              pressed && !towards && styles.pressed,
+            ]}
+          >
+            {children}
+          </Pressable>
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  container: { overflow: 'visible' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -104,10 +157,10 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: hue.well },
   behind: {
-    width: 96,
-    alignItems: 'center',
+    ...StyleSheet.absoluteFill,
     justifyContent: 'center',
-    gap: gap.xs,
+    paddingHorizontal: gap.m,
     borderRadius: corner.m,
   },
+  hint: { alignItems: 'center', gap: gap.xs },
 });
