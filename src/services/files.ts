@@ -57,6 +57,7 @@ const transfer = (
     path,
     () => sizeAt(source),
     async absolute => {
+      if (source === absolute) return;
       if (await fs.exists(source)) await remove(path);
       await send(source, absolute);
     },
