@@ -174,3 +174,15 @@ test('results go on as they are scrolled, and Back keeps the query and the place
   await expect(row).toContainText('Edited');
   await expect(row).toBeInViewport();
 });
+
+test('"Today" becomes "Yesterday" when the app comes back the next day', async ({
+  page,
+}) => {
+  await seed(page, [{ body: 'Late thought' }]);
+  await expect(words(page, 'Today')).toBeVisible();
+  await page.clock.setFixedTime(Date.now() + 86_400_000);
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
+  await expect(words(page, 'Yesterday')).toBeVisible();
+});

@@ -9,6 +9,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { gap, hue } from '../../constants/tokens';
+import { useToday } from '../../hooks/useToday';
 import type { Filed } from '../../journal/filing';
 import { dayLabel } from '../../locales/dates';
 import { Label } from '../common/Label';
@@ -36,8 +37,9 @@ export const IdeaList: React.FC<Props> = ({
   variant,
   ...rest
 }) => {
-  // The day headings follow the language.
+  // The day headings follow the language and the date.
   useTranslation();
+  useToday();
   const startsDay = (index: number): boolean =>
     variant !== 'results' &&
     (index === 0 ||
