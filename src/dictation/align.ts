@@ -4,27 +4,15 @@ import { outsideWords, wordsIn, type Word } from './words';
 /** Only the end of the older text is compared, so the work does not grow with the dictation. */
 const COMPARED = 160;
 
-const DIGITS = new Map<string, string>([
-  ...'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'
-    .split(' ')
-    .map((word, value): [string, string] => [word, String(value)]),
-  ...'twenty thirty forty fifty sixty seventy eighty ninety'
-    .split(' ')
-    .map((word, index): [string, string] => [word, `${index + 2}0`]),
-  ...[...'零一二三四五六七八九'].map((word, value): [string, string] => [
-    word,
-    String(value),
-  ]),
-  ...Object.entries({
-    hundred: '00',
-    thousand: '000',
-    dollars: '',
-    percent: '',
-    两: '2',
-    十: '1',
-    百: '00',
-  }),
-]);
+/** Number words, by the value of their place in the list. */
+const NUMBERS = [
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen',
+  'hundred ten twenty thirty forty fifty sixty seventy eighty ninety',
+  '零 一 二 三 四 五 六 七 八 九 十',
+  '百 一 两',
+].map(list => list.split(' '));
+/** These become zeros or a sign. */
+const UNSPELLED = /^(?:thousand|dollars|percent|千)$/;
 
 export interface Alignment {
   /** The offset in the newer text after which its words are new. */
@@ -35,7 +23,12 @@ export interface Alignment {
 
 function lettersOf({ text }: Word, asDigits: boolean): string {
   const letters = text.toLowerCase().replace(/['’.,:-]/g, '');
-  return (asDigits ? DIGITS.get(letters) : undefined) ?? letters;
+  if (!asDigits) return letters;
+  // Without their zeros, "twenty five" and "25" are the same.
+  const value = Math.max(...NUMBERS.map(list => list.indexOf(letters)));
+  return UNSPELLED.test(letters)
+    ? ''
+    : (value < 0 ? letters : String(value)).replace(/0/g, '');
 }
 
 /** Passes the marks and line breaks after a word, as far as the older text ended with its own. */

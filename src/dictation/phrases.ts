@@ -1,17 +1,9 @@
 // Turns one run's transcripts into phrases, however the recogniser behaves after a pause.
 import type { ResultKind } from '../types/speech';
 import { align } from './align';
-import { hasWords, wordsIn } from './words';
+import { readResult, UNLIKE } from './reading';
 
 const PAUSE_MS = 1000;
-/** Past this share of changed letters, a result after a pause is other words and not a revision. */
-const UNLIKE = 0.3;
-/** The result that closes a live phrase is the recogniser's second thoughts, and may differ more. */
-const UNLIKE_CLOSING = 0.6;
-/** The first result of a new transcript has no more words than this. */
-const OPENING_WORDS = 3;
-/** A closing result with less than this share of the text has dropped words. */
-const TRUNCATED = 0.65;
 
 export interface Phrase {
   text: string;
@@ -26,16 +18,6 @@ export interface PhraseSink {
   close(): void;
 }
 
-/** How a result stands to the transcript before it. */
-type Reading = 'revises' | 'goesOnAfterPause' | 'startsAgain' | 'addsNothing';
-
-const wordList = (text: string): string =>
-  ` ${wordsIn(text)
-    .map(word => word.text.toLowerCase())
-    .join(' ')} `;
-const isOpening = (text: string): boolean =>
-  wordsIn(text, 0, 100).length <= OPENING_WORDS;
-
 export class PhraseTracker {
   /** The run's transcripts before the current one, which a final result may replay. */
   private earlier = '';
@@ -43,6 +25,8 @@ export class PhraseTracker {
   /** The start of the transcript that belongs to closed phrases. */
   private closed = '';
   private settled = false;
+  /** After a pause the settled transcript came again as a partial. If that settles too, it was said again. */
+  private echoed = false;
   private frozen = false;
   private heardAt = 0;
 
@@ -50,12 +34,16 @@ export class PhraseTracker {
 
   hear(result: string, kind: ResultKind, now: number): void {
     const text = kind === 'partial' ? result : this.withoutReplay(result);
-    const repeated =
-      kind === 'partial' && text === this.transcript && !this.settled;
-    if (repeated) return;
+    const { transcript, settled } = this;
+    const same = text === transcript;
+    if (same && kind === 'partial' && !settled) return;
     // What follows a replay is the current transcript, however late it comes.
     const paused = text === result && now - this.heardAt > PAUSE_MS;
-    const reading = this.read(text, kind, paused);
+    const saidAgain = same && kind === 'settled' && this.echoed;
+    const reading = saidAgain
+      ? 'startsAgain'
+      : readResult(text, kind, { transcript, settled, paused });
+    this.echoed = same && kind === 'partial' && reading === 'revises' && paused;
 
     if (reading === 'startsAgain') {
       this.closePhrase();
@@ -68,7 +56,9 @@ export class PhraseTracker {
       this.closePhrase();
     }
     if (reading !== 'addsNothing') {
-      this.heardAt = now;
+      // A late revision may turn out to open a new phrase, so the pause lasts until words are added.
+      if (!(paused && reading === 'revises' && transcript !== ''))
+        this.heardAt = now;
       this.show(text);
       this.settled &&= !this.isLive;
     }
@@ -88,56 +78,14 @@ export class PhraseTracker {
     return this.closed.length < this.transcript.length;
   }
 
-  private read(text: string, kind: ResultKind, paused: boolean): Reading {
-    const { transcript, settled } = this;
-    if (text.trim() === '') return 'addsNothing';
-    if (transcript === '') return 'revises';
-
-    const collapsed =
-      text.length < transcript.length / 3 && !isOpening(transcript);
-    const midPhrase = !paused && !settled;
-    const closesTranscript =
-      kind === 'final' || (kind === 'settled' && !(settled && paused));
-    const truncated = closesTranscript
-      ? text.length < transcript.length * TRUNCATED
-      : collapsed && midPhrase;
-    if (truncated && wordList(transcript).includes(wordList(text)))
-      return 'addsNothing';
-    if (midPhrase && !collapsed) return 'revises';
-
-    const { end, change } = align(transcript, text);
-    const secondThoughts = settled
-      ? kind === 'final' && !paused
-      : kind !== 'partial';
-    if (change >= (secondThoughts ? UNLIKE_CLOSING : UNLIKE))
-      return 'startsAgain';
-    if (hasWords(text.slice(end))) return 'goesOnAfterPause';
-    return !closesTranscript && this.opensAlike(text, kind, paused, change)
-      ? 'startsAgain'
-      : 'revises';
-  }
-
-  /** Whether a result like the last one, with no words more, opens a new phrase much like it. */
-  private opensAlike(
-    text: string,
-    kind: ResultKind,
-    paused: boolean,
-    change: number,
-  ): boolean {
-    if (!isOpening(text)) return false;
-    if (this.settled) return change > 0 || (paused && kind === 'partial');
-    const [now, before] = [wordList(text), wordList(this.transcript)];
-    return now !== before && before.startsWith(now);
-  }
-
   /** A closing result may begin with every phrase that the run has already delivered. */
   private withoutReplay(text: string): string {
     if (this.earlier === '' || text.length < this.earlier.length / 2)
       return text;
     const replay = align(this.earlier, text);
-    if (replay.change >= UNLIKE_CLOSING) return text;
+    if (replay.change >= UNLIKE.closing) return text;
     const whole = align(`${this.earlier} ${this.transcript}`, text);
-    return whole.change < UNLIKE_CLOSING &&
+    return whole.change < UNLIKE.closing &&
       whole.change <= align(this.transcript, text).change
       ? text.slice(replay.end).trimStart()
       : text;
