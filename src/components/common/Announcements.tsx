@@ -8,7 +8,8 @@ import type { Announcement } from '../../utils/announce';
 import { Label } from './Label';
 import { Tappable } from './Tappable';
 
-const ABOVE_THE_BARS = 72;
+/** Clear of the bottom bar and of Home's capture buttons. */
+const ABOVE_THE_BARS = 140;
 
 const Message: React.FC<Announcement> = ({ text, action }) => {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     left: 12,
     right: 12,
     borderRadius: corner.l,
-    backgroundColor: hue.card,
+    backgroundColor: hue.well,
     ...lift.card,
   },
   buttons: {
