@@ -138,6 +138,7 @@ describe('saving', () => {
     };
     await seed(100);
     const small = await cost();
+    app.services.clock.advance(60_000);
     await seed(3000);
     expect(Math.abs((await cost()) - small)).toBeLessThan(5);
   });
