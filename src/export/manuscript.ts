@@ -63,7 +63,7 @@ export function measuresOf(
   const width = (across - COLUMN_GAP * (columns - 1)) / columns;
   const size = setup.fontSize;
   const lineHeight = Math.round(size * leading);
-  const large = Math.round(22 + size * 0.8);
+  const large = Math.round(18 + size * 0.75);
   return {
     body: { texts: stretches, width, lettering: { face, size, lineHeight } },
     // The title keeps the body's line height, so that both sit on a ruled page's lines.

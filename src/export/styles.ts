@@ -18,10 +18,8 @@ export type Material =
   | 'linen'
   | 'stained';
 
-export const PIXELS_PER_POINT = 3;
 export const FONT_SIZES = { least: 12, most: 28 };
 export const COLUMN_GAP = 22;
-const RECEIPT_SLICE_PIXELS = 2000;
 
 /** The margins round a layout's text. */
 export interface Layout {
@@ -52,12 +50,14 @@ export const LAYOUTS = {
   },
   feature: { left: 52, right: 52, firstTop: 146, top: 66, bottom: 46 },
   catalogue: { left: 106, right: 40, top: 92, bottom: 62 },
-  dossier: { left: 42, right: 42, top: 108, bottom: 46 },
+  dossier: { left: 42, right: 42, top: 104, bottom: 54 },
 } satisfies Record<string, Layout>;
 
 export type LayoutName = keyof typeof LAYOUTS;
 
 interface Style extends Size {
+  /** Pixels a point in a saved page, where that is not the usual three. */
+  density?: number;
   face: Face;
   fontSize: number;
   /** Line height, as a multiple of the font size. */
@@ -91,7 +91,9 @@ export const STYLES: Record<StyleName, Style> = {
   },
   receipt: {
     width: 300,
-    height: Math.floor(RECEIPT_SLICE_PIXELS / PIXELS_PER_POINT),
+    // The most that stays within a slice's 2,000 px, however the phone rounds.
+    height: 799,
+    density: 2.5,
     face: 'till',
     fontSize: 13,
     leading: 1.55,
@@ -138,6 +140,11 @@ export const STYLES: Record<StyleName, Style> = {
 };
 
 export const STYLE_NAMES = Object.keys(STYLES) as StyleName[];
+
+export function pixelsOf(style: StyleName, { width, height }: Size): Size {
+  const { density = 3 } = STYLES[style];
+  return { width: width * density, height: Math.round(height * density) };
+}
 
 /** Everything that a preset stores. */
 export interface Setup {

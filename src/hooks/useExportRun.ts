@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { runExport } from '../export/job';
 import type { Keepsake } from '../export/keepsake';
 import { ExportError } from '../export/refusals';
-import { PIXELS_PER_POINT, type Output } from '../export/styles';
+import { pixelsOf, type Output } from '../export/styles';
 import { clockFace } from '../utils/duration';
 import { newId } from '../utils/ids';
 import { useRuntime } from './runtime';
@@ -50,11 +50,10 @@ export function useExportRun(): ExportRun {
       const view = await new Promise<object>((ready, fail) =>
         setPose((posed = { key: newId(), keepsake, index, ready, fail })),
       );
-      const { width, height } = keepsake.leaves[index];
-      return services.rendering.capture(view, {
-        width: width * PIXELS_PER_POINT,
-        height: height * PIXELS_PER_POINT,
-      });
+      return services.rendering.capture(
+        view,
+        pixelsOf(keepsake.setup.style, keepsake.leaves[index]),
+      );
     };
 
     setFailure(undefined);

@@ -55,14 +55,14 @@ export const StyleCards: React.FC<Props> = ({ chosen, onChoose }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, gap: 6, paddingHorizontal: gap.m },
+  row: { flexGrow: 1, gap: gap.xs, paddingHorizontal: gap.m },
   card: {
     flexGrow: 1,
     alignItems: 'center',
     gap: gap.xs,
-    minWidth: 60,
+    minWidth: 54,
     paddingVertical: gap.s,
-    paddingHorizontal: gap.xs,
+    paddingHorizontal: 2,
     borderRadius: corner.m,
     borderWidth: 2,
     borderColor: hue.line,

@@ -1,29 +1,30 @@
 // An archive card: tabbed, typed and stamped, as in a library's catalogue or a dossier.
 import { format } from 'date-fns/format';
-import React from 'react';
+import React, { useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { dateLabel, timeLabel } from '../../../locales/dates';
 import { Artwork } from './Artwork';
 import { Print } from './Print';
 import { rulesOf, serialOf, type BackdropProps } from './sheets';
 import { Texture } from './Texture';
 
-const CARD = { x: 16, y: 36, width: 448, height: 308 };
+const CARD = { x: 16, y: 14, width: 448, height: 330 };
 const OUTLINE = 'M16 36V22q0-8 8-8h128q6 0 8 5l6 13q2 4 7 4h291v308H16z';
 const CLIP = 'M0 14v30a5 5 0 0 0 10 0V7a7 7 0 0 0-14 0v40';
 const FIELDS = { x: 42, y: 54, height: 40, edges: [0, 126, 252, 324] };
-const SEAL = { width: 92, height: 28, turn: -7 };
+const SEAL = { width: 92, height: 28, turn: -5 };
 
 export const ArchiveCard: React.FC<BackdropProps> = props => {
   const { t } = useTranslation();
+  const id = useId();
   const { keepsake, leaf, number } = props;
   const { paper, ink, accent, trim, ground } = props.palette;
   const { createdAt, characters } = keepsake.manuscript;
   const { width, height, area } = leaf;
   const dossier = keepsake.setup.layout === 'dossier';
   const sheet = `${number} / ${keepsake.leaves.length}`;
-  const seal = dossier ? { x: 338, y: 307 } : { x: 352, y: 46 };
+  const seal = dossier ? { x: 344, y: 310 } : { x: 352, y: 46 };
   const typed = {
     width: 130,
     size: 11,
@@ -47,7 +48,14 @@ export const ArchiveCard: React.FC<BackdropProps> = props => {
         />
         <Path d={OUTLINE} transform="translate(1 3)" opacity={0.3} />
         <Path d={OUTLINE} fill={paper} />
-        <Texture {...CARD} material={keepsake.setup.material} />
+        <Defs>
+          <ClipPath id={id}>
+            <Path d={OUTLINE} />
+          </ClipPath>
+        </Defs>
+        <G clipPath={`url(#${id})`}>
+          <Texture {...CARD} material={keepsake.setup.material} />
+        </G>
         {dossier ? (
           <G fill="none" stroke={ink} strokeWidth={0.7}>
             <Rect

@@ -23,6 +23,9 @@ const SIGNS = {
   photo: 'M1.5 3h13v10h-13zM2 12l4-5 3 4 2-2 3 3',
 };
 
+/** A label is at least this many of its font size wide: room for a sign and "Recording · 29:59". */
+const LABEL_EMS = 13;
+
 export const at = ({ x, y, width, height }: Box): ViewStyle => ({
   position: 'absolute',
   left: x,
@@ -133,7 +136,9 @@ export const PageLabel: React.FC<LabelProps> = ({
   const { t } = useTranslation();
   const { kind, name, durationMs } = attachment;
   const detail = durationMs === undefined ? name : clockFace(durationMs);
-  const size = Math.round(lettering.size * 0.85);
+  const size = Math.round(
+    Math.min(lettering.size * 0.85, box.width / LABEL_EMS),
+  );
   return (
     <View style={[at(box), styles.label, centred && styles.centred]}>
       <Sign kind={kind} size={size} colour={colour} />

@@ -6,6 +6,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import type { Palette } from '../../../export/palettes';
 import { dateLabel } from '../../../locales/dates';
 import { Artwork } from './Artwork';
+import { HULL, SAILS } from './Engraving';
 import { Print } from './Print';
 import { rulesOf, times, type BackdropProps } from './sheets';
 import { Texture } from './Texture';
@@ -15,7 +16,7 @@ const STRIPE = 17;
 const STAMP = { x: 272, y: 30, width: 54, height: 66 };
 const MARK = { x: 250, y: 76 };
 
-/** A stamp of a sunrise at sea, with its perforation, under a postmark. */
+/** A stamp of a sailing boat, with its perforation, under a postmark. */
 const Stamp: React.FC<Palette> = ({ accent, trim, ground, ink }) => {
   const bites = (count: number, dx: number, dy: number): string =>
     `l${dx} ${dy}a2 2 0 0 0 ${dx * 4} ${dy * 4}l${dx} ${dy}`.repeat(count);
@@ -27,13 +28,10 @@ const Stamp: React.FC<Palette> = ({ accent, trim, ground, ink }) => {
         <Path d={outline} transform="translate(0.5 1)" opacity={0.2} />
         <Path d={outline} fill="#FFFEFA" />
         <Rect x={6} y={6} width={42} height={54} fill={ground} />
-        <Circle cx={27} cy={37} r={11} fill={accent} />
-        <Path
-          d="M27 22v-6M17.5 25.5l-4-4.5M36.5 25.5l4-4.5M12.5 34l-4-1M41.5 34l4-1"
-          stroke={accent}
-          strokeWidth={1.3}
-          strokeLinecap="round"
-        />
+        <G transform="translate(26 37.5) scale(0.58)">
+          <Path d={SAILS} fill={accent} />
+          <Path d={HULL} fill={ink} />
+        </G>
         <Rect x={6} y={40} width={42} height={20} fill={trim} />
         <Path
           d={[45, 50, 55].map(swell).join('')}

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { G, Path, Rect } from 'react-native-svg';
 import { dateLabel } from '../../../locales/dates';
 import { Artwork } from './Artwork';
+import { Engraving } from './Engraving';
 import { Print } from './Print';
 import { serialOf, type BackdropProps } from './sheets';
 import { Texture } from './Texture';
 
 const MARGIN = 28;
+const ENGRAVING_LEAST = 100;
 const DIAMOND = 'l4 4-4 4-4-4z';
 
 export const Newspaper: React.FC<BackdropProps> = props => {
@@ -22,6 +24,7 @@ export const Newspaper: React.FC<BackdropProps> = props => {
   const across = width - MARGIN * 2;
   const rule = (y: number): string => `M${MARGIN} ${y}h${across}`;
   const end = Math.max(area.y, ...parts.map(part => part.y + part.height));
+  const spare = height - 46 - (end + 16);
   const small = {
     x: MARGIN,
     width: across,
@@ -69,7 +72,13 @@ export const Newspaper: React.FC<BackdropProps> = props => {
             />
           )}
         </G>
-        {last && end + 40 < height - 36 && (
+        {last && spare >= ENGRAVING_LEAST && (
+          <Engraving
+            box={{ x: area.x, y: end + 16, width: area.width, height: spare }}
+            palette={props.palette}
+          />
+        )}
+        {last && spare >= 16 && spare < ENGRAVING_LEAST && (
           <Path
             d={`M${width / 2 - 16} ${end + 18}${DIAMOND}m16 0${DIAMOND}m16 0${DIAMOND}`}
             fill={accent}
@@ -94,7 +103,7 @@ export const Newspaper: React.FC<BackdropProps> = props => {
           </Print>
           <Print
             {...small}
-            y={76}
+            y={78}
             size={50}
             face="masthead"
             align="center"

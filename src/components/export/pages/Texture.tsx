@@ -54,9 +54,10 @@ const Fibres: React.FC<Size> = size => (
 const Foxing: Grain = ({ id, ...size }) => (
   <>
     <Defs>
-      <RadialGradient id={id} cx="50%" cy="48%" rx="72%" ry="72%">
-        <Stop offset="0.5" stopColor={TEA} stopOpacity={0.03} />
-        <Stop offset="1" stopColor={TEA} stopOpacity={0.3} />
+      <RadialGradient id={id} cx="50%" cy="50%" r="72%">
+        <Stop offset="0.35" stopColor={TEA} stopOpacity={0.04} />
+        <Stop offset="0.7" stopColor={TEA} stopOpacity={0.09} />
+        <Stop offset="1" stopColor={TEA} stopOpacity={0.22} />
       </RadialGradient>
     </Defs>
     <Rect {...size} fill={`url(#${id})`} />
@@ -89,9 +90,9 @@ const GRAINS: Record<Material, Grain> = {
       <Defs>
         <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={SHADE} stopOpacity={0} />
-          <Stop offset="0.49" stopColor={SHADE} stopOpacity={0.06} />
-          <Stop offset="0.5" stopColor={SHADE} stopOpacity={0.13} />
-          <Stop offset="0.505" stopColor={LIGHT} stopOpacity={0.6} />
+          <Stop offset="0.49" stopColor={SHADE} stopOpacity={0.03} />
+          <Stop offset="0.5" stopColor={SHADE} stopOpacity={0.08} />
+          <Stop offset="0.505" stopColor={LIGHT} stopOpacity={0.28} />
           <Stop offset="1" stopColor={LIGHT} stopOpacity={0} />
         </LinearGradient>
       </Defs>
@@ -116,7 +117,7 @@ const GRAINS: Record<Material, Grain> = {
       );
     return (
       <>
-        {stroke(streaks(40), SHADE, 0.022, 0.8)}
+        {stroke(streaks(40), SHADE, 0.016, 0.8)}
         {stroke(streaks(6), SHADE, 0.012, 12)}
       </>
     );
