@@ -1,4 +1,6 @@
 // Binds page pictures into a PDF.
+// Metro's inline requires keep pdf-lib off the app's launch.
+import { PDFDocument } from 'pdf-lib';
 import type { Size } from '../types/rendering';
 
 export interface Binder {
@@ -7,8 +9,6 @@ export interface Binder {
 }
 
 export async function startPdf(): Promise<Binder> {
-  // Loaded only now, to keep its half megabyte of code off the app's launch.
-  const { PDFDocument } = await import('pdf-lib');
   const pdf = await PDFDocument.create({ updateMetadata: false });
   return {
     async add(jpeg, { width, height }) {
