@@ -175,10 +175,11 @@ export async function runExport(
   order: Order,
   tools: Tools,
 ): Promise<ExportError | undefined> {
-  const { files, sharing } = tools;
+  const { files, rendering, sharing } = tools;
   const job = new Job(order, tools);
   try {
-    const names = await job.make();
+    rendering.stayAwake?.(true);
+    const names = await job.make().finally(() => rendering.stayAwake?.(false));
     await job.foreground.ready();
     order.onProgress(1);
     await sharing.share(names.map(name => `${job.folder}/${name}`));

@@ -4,6 +4,7 @@ import type { Component } from 'react';
 import { PixelRatio } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { Rendering } from '../types/rendering';
+import { keepScreenAwake } from './screenAwake';
 import { transcoder } from './transcoder';
 
 export const rendering: Rendering = {
@@ -22,5 +23,6 @@ export const rendering: Rendering = {
       }),
     );
   },
+  stayAwake: keepScreenAwake,
   transcoder,
 };

@@ -36,6 +36,8 @@ export interface Transcoder {
 export interface Rendering {
   /** A JPEG of a mounted, opaque view. It carries nothing of its photos' metadata. */
   capture(view: object, pixels: Size): Promise<Uint8Array>;
+  /** Stops the phone from locking itself. Absent in a browser. */
+  stayAwake?(on: boolean): void;
   /** Absent in a browser. */
   transcoder?: Transcoder;
 }
