@@ -23,23 +23,26 @@ export interface Searching {
 
 export function useSearch(): Searching {
   const { folded } = useRuntime();
-  const state = useFrontState(whole => whole);
+  const journal = useFrontState(state => state.journal);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<SearchFilters>({ archived: false });
   const terms = useMemo(() => termsOf(query), [query]);
-  const filter = useMemo(() => filterOf(state, filters), [state, filters]);
+  const filter = useMemo(
+    () => filterOf({ journal }, filters),
+    [journal, filters],
+  );
   const list = JSON.stringify([terms, filters]);
   const found = useFound(list, terms, filter);
 
   const archive = useMemo(() => new Finder(folded), [folded]);
   const inArchive = useMemo(
-    () => filterOf(state, { ...filters, archived: true }),
-    [state, filters],
+    () => filterOf({ journal }, { ...filters, archived: true }),
+    [journal, filters],
   );
   const onlyArchived =
     found.entries.length === 0 &&
     !filters.archived &&
-    archive.find(state.journal.filing, terms, inArchive, 1).entries.length > 0;
+    archive.find(journal.filing, terms, inArchive, 1).entries.length > 0;
 
   return {
     query,

@@ -2,8 +2,13 @@
 import { homeOf, cabinetIdOf } from '../journal/filing';
 import type { Filter } from '../journal/finder';
 import type { MediaKind, Shelf } from '../types/model';
-import { selectAttachments, selectCabinetIds, selectIdea } from './selectors';
-import type { RootState, Watcher } from './state';
+import {
+  selectAttachments,
+  selectCabinetIds,
+  selectIdea,
+  type WithJournal,
+} from './selectors';
+import type { Watcher } from './state';
 
 export interface SearchFilters {
   /** Unfiled, or a cabinet's. */
@@ -14,7 +19,7 @@ export interface SearchFilters {
 }
 
 export function filterOf(
-  state: RootState,
+  state: WithJournal,
   { shelf, kind, archived }: SearchFilters,
 ): Filter {
   const cabinetIds = selectCabinetIds(state);

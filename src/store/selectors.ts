@@ -5,30 +5,32 @@ import { rowOf, rowsOf } from '../journal/table';
 import type { Attachment, Cabinet, Idea, Settings } from '../types/model';
 import type { RootState } from './state';
 
+export type WithJournal = Pick<RootState, 'journal'>;
+
 const alive = <Row extends { deleted: boolean }>(
   row: Row | undefined,
 ): Row | undefined => (row?.deleted ? undefined : row);
 
-export const selectIsWhole = (state: RootState): boolean =>
+export const selectIsWhole = (state: WithJournal): boolean =>
   state.journal.phase === 'whole';
-export const selectSettings = (state: RootState): Settings =>
+export const selectSettings = (state: WithJournal): Settings =>
   state.journal.settings;
 export const selectFiling = (
-  state: RootState,
+  state: WithJournal,
 ): RootState['journal']['filing'] => state.journal.filing;
 
-export const selectIdea = (state: RootState, id: string): Idea | undefined =>
+export const selectIdea = (state: WithJournal, id: string): Idea | undefined =>
   alive(rowOf(state.journal.ideas, id));
 
 export const selectCabinet = (
-  state: RootState,
+  state: WithJournal,
   id?: string,
 ): Cabinet | undefined =>
   id === undefined ? undefined : alive(rowOf(state.journal.cabinets, id));
 
 /** In the order of `attachmentIds`. A new array each call: compare it shallowly. */
 export const selectAttachments = (
-  state: RootState,
+  state: WithJournal,
   ideaId: string,
 ): Attachment[] =>
   selectIdea(state, ideaId)?.attachmentIds.flatMap(
@@ -36,7 +38,7 @@ export const selectAttachments = (
   ) ?? [];
 
 export const selectCabinets = createSelector(
-  [(state: RootState) => state.journal.cabinets],
+  [(state: WithJournal) => state.journal.cabinets],
   cabinets =>
     rowsOf(cabinets)
       .filter(cabinet => !cabinet.deleted)

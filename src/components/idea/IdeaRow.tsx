@@ -3,14 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import React, { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { gap, hue } from '../../constants/tokens';
-import { useFrontState } from '../../hooks/useFrontState';
-import { useShelfLook } from '../../hooks/useShelfLook';
-import { shelfOf } from '../../journal/filing';
+import { useShownIdea } from '../../hooks/useShownIdea';
 import { rowTextOf, type Span } from '../../journal/snippet';
 import { dateLabel, timeLabel } from '../../locales/dates';
-import { selectAttachments, selectIdea } from '../../store/selectors';
 import { Glyph } from '../common/Glyph';
 import { GlyphTile } from '../common/GlyphTile';
 import { Label } from '../common/Label';
@@ -41,12 +37,7 @@ const plain = (spans: Span[]): string => spans.map(({ text }) => text).join('');
 export const IdeaRow: React.FC<Props> = memo(({ id, terms, dated }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const idea = useFrontState(state => selectIdea(state, id));
-  const attachments = useFrontState(
-    state => selectAttachments(state, id),
-    shallowEqual,
-  );
-  const { glyph, colour, cabinet } = useShelfLook(shelfOf(idea?.cabinetId));
+  const { idea, attachments, glyph, colour, cabinet } = useShownIdea(id);
   const text = useMemo(() => idea && rowTextOf(idea, terms), [idea, terms]);
   if (!idea || !text) return null;
 
@@ -78,7 +69,7 @@ export const IdeaRow: React.FC<Props> = memo(({ id, terms, dated }) => {
       label={spoken.filter(Boolean).join(', ')}
       onOpen={() => navigation.navigate('Editor', { ideaId: id })}
     >
-      <GlyphTile glyph={cabinet ? glyph : 'bulb'} colour={colour} />
+      <GlyphTile glyph={glyph} colour={colour} />
       <View style={styles.lines}>
         <Label
           variant="strong"

@@ -3,13 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { gap, hue } from '../../constants/tokens';
-import { useFrontState } from '../../hooks/useFrontState';
-import { useShelfLook } from '../../hooks/useShelfLook';
-import { shelfOf } from '../../journal/filing';
+import { useShownIdea } from '../../hooks/useShownIdea';
 import { dateLabel } from '../../locales/dates';
-import { selectAttachments, selectIdea } from '../../store/selectors';
 import { Glyph } from '../common/Glyph';
 import { GlyphTile } from '../common/GlyphTile';
 import { Label } from '../common/Label';
@@ -23,19 +19,12 @@ interface Props {
 export const CardFace: React.FC<Props> = ({ id }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const idea = useFrontState(state => selectIdea(state, id));
-  const attachments = useFrontState(
-    state => selectAttachments(state, id),
-    shallowEqual,
-  );
-  const { name, glyph, colour, cabinet } = useShelfLook(
-    shelfOf(idea?.cabinetId),
-  );
+  const { idea, attachments, glyph, colour, name } = useShownIdea(id);
   if (!idea) return null;
   return (
     <>
       <View style={styles.header}>
-        <GlyphTile glyph={cabinet ? glyph : 'bulb'} colour={colour} size={36} />
+        <GlyphTile glyph={glyph} colour={colour} size={36} />
         <View style={styles.origin}>
           <Label
             variant="control"

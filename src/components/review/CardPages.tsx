@@ -75,6 +75,7 @@ export const CardPages: React.FC<Props> = ({
   return (
     <>
       <View
+        testID="card-page"
         style={styles.page}
         onLayout={({ nativeEvent: { layout } }) =>
           layout.width > 0 && setBox(layout)
