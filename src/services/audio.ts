@@ -78,7 +78,9 @@ export const player: Player = {
       throw error;
     }
     device.addPlayBackListener((event: PlayerEvent) => {
-      if (!event.isFinished && !event.isPaused)
+      // It is also paused in the instant before it starts.
+      const paused = event.isPaused && event.currentPosition > 0;
+      if (!paused && !event.isFinished)
         return onProgress(event.currentPosition);
       // The player also pauses at the end, just before it says that it has finished.
       onEnd(event.duration - event.currentPosition < SOUND_TICK_MS);

@@ -1,8 +1,9 @@
 // One attachment between the Editor's paragraphs, with the button that shows its tools.
-import React, { useState } from 'react';
+import React, { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { corner, gap, hue, lift } from '../../constants/tokens';
+import { useServices } from '../../hooks/runtime';
 import type { Draft } from '../../journal/draft';
 import type { Attachment } from '../../types/model';
 import { Glyph } from '../common/Glyph';
@@ -11,14 +12,35 @@ import { AttachmentView } from './AttachmentView';
 import { BlockTools } from './BlockTools';
 import { nameOf } from './looks';
 
+/** A block that appears with a record this young was just added, and is scrolled into view. */
+const JUST_ADDED_MS = 2000;
+
 interface Props {
   draft: Draft;
   attachment: Attachment;
+  /** Scrolls the page, if need be, to a point this far below the top of the block. */
+  reveal?: (block: View, depth: number) => void;
 }
 
-const Block: React.FC<Props> = ({ draft, attachment }) => {
+const Block: React.FC<Props> = ({ draft, attachment, reveal }) => {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const block = useRef<View>(null);
+  const { clock } = useServices();
+  const [justAdded] = useState(
+    () =>
+      Math.abs(clock.now() - Date.parse(attachment.updatedAt)) < JUST_ADDED_MS,
+  );
+  useEffect(() => {
+    const view = block.current;
+    if (justAdded)
+      view?.measure((_x, _y, _width, height) => reveal?.(view, height));
+  }, [justAdded, reveal]);
+  const [moves, setMoves] = useState(0);
+  useEffect(() => {
+    if (moves > 0 && block.current) reveal?.(block.current, gap.xl);
+  }, [moves, reveal]);
+
   const toggle = (
     <Tappable
       aria-label={t('media.options', { name: nameOf(attachment) })}
@@ -37,8 +59,14 @@ const Block: React.FC<Props> = ({ draft, attachment }) => {
   );
   // The tools go above, beside their button: below a tall photo they could be off the screen.
   return (
-    <View testID="attachment" style={styles.block}>
-      {open && <BlockTools draft={draft} attachment={attachment} />}
+    <View ref={block} testID="attachment" style={styles.block}>
+      {open && (
+        <BlockTools
+          draft={draft}
+          attachment={attachment}
+          onMoved={() => setMoves(moves + 1)}
+        />
+      )}
       <AttachmentView attachment={attachment} accessory={toggle} />
     </View>
   );

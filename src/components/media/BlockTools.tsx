@@ -12,11 +12,13 @@ import { RoundButton } from '../common/RoundButton';
 interface Props {
   draft: Draft;
   attachment: Attachment;
+  onMoved: () => void;
 }
 
 export const BlockTools: React.FC<Props> = ({
   draft,
   attachment: { id, kind },
+  onMoved,
 }) => {
   const { t } = useTranslation();
   const confirm = useConfirm();
@@ -25,6 +27,10 @@ export const BlockTools: React.FC<Props> = ({
     draft.view,
   );
   const index = attachments.findIndex(item => item.id === id);
+  const move = (step: -1 | 1): void => {
+    draft.shift(id, step);
+    onMoved();
+  };
   const remove = async (): Promise<void> => {
     const agreed = await confirm({
       title: t(`media.removeAsk.${kind}`),
@@ -41,7 +47,7 @@ export const BlockTools: React.FC<Props> = ({
         variant="tinted"
         label={t('media.moveUp')}
         disabled={index === 0 && stretches[0] === ''}
-        onPress={() => draft.shift(id, -1)}
+        onPress={() => move(-1)}
       />
       <RoundButton
         glyph="arrow-down"
@@ -50,7 +56,7 @@ export const BlockTools: React.FC<Props> = ({
         disabled={
           index === attachments.length - 1 && stretches[index + 1] === ''
         }
-        onPress={() => draft.shift(id, 1)}
+        onPress={() => move(1)}
       />
       <PushButton
         glyph="trash-outline"

@@ -75,9 +75,7 @@ export const VideoView: React.FC<MediaProps> = ({
 
 const styles = StyleSheet.create({
   ground: {
-    backgroundColor: hue.night,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: hue.line,
+    backgroundColor: hue.scrim,
   },
   tile: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   play: {
