@@ -158,10 +158,12 @@ export function layOut(
     const shape = shapeOf(attachment);
     const height = onGrid((width * shape.height) / shape.width + PHOTO_MARGIN);
     const room = areaOf(1).height;
+    // A photo shrinks rather than leave most of a page bare. A strip has no bare space.
+    const shrinks = !style.strip || height > room;
     return {
       tag: { kind: 'photo', attachment },
       height,
-      least: height > room ? room * LARGE_SHARE : undefined,
+      least: shrinks ? room * LARGE_SHARE : undefined,
     };
   };
 

@@ -107,6 +107,17 @@ test('a photo takes the width of the text, and a tall one shrinks to one page', 
   expect(tall.parts).toMatchObject([{ height: tall.area.height }]);
 });
 
+test('a line of text and a photo of any shape share one page', () =>
+  fc.assert(
+    fc.property(anyExport, side, side, ({ style, layout }, width, height) => {
+      fc.pre(!STYLES[style].strip);
+      const media = [{ kind: 'photo', order: 1, width, height }];
+      expect(
+        keepsakeOf({ style, layout, body: 'A lamp', media }).leaves,
+      ).toHaveLength(1);
+    }),
+  ));
+
 test('a newspaper runs a short title across the page and ends its columns level', () => {
   const [{ parts }] = keepsakeOf({
     style: 'newspaper',
