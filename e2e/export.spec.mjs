@@ -32,7 +32,7 @@ const RECORDING = {
 const sentences = (count, end) =>
   'The lamp on the ridge was lit again tonight. '.repeat(count) + end;
 
-/** Runs the body of each page in turn through the preview, as a reader would. */
+/** Turns through the preview, and gathers the body of each page. */
 async function previewedText(page) {
   const texts = [];
   for (let left = await pageCount(page); left > 0; left--) {
@@ -69,8 +69,8 @@ test('acceptance 8: a newspaper PDF has each image after its paragraph', async (
   ].join('\n');
   expect(body.length).toBeGreaterThan(3000);
   await storeIdea(page, { title: 'The lamp', body }, [
-    await photo(page, 1, { colour: '#00FFFF' }),
-    await photo(page, 2, { colour: '#0000FF' }),
+    photo(1, 'cyan'),
+    photo(2, 'blue'),
   ]);
   await openExport(page);
   await choose(page, 'Newspaper', 'PDF');
@@ -116,6 +116,8 @@ test('acceptance 9: video needs a clip, and a letter or a calculator', async ({
   const downloads = watchDownloads(page);
   await button(page, 'Save video').click();
   await expectNothingSaved(page, downloads, /Video is made on the iPhone/);
+  await choose(page, 'PDF');
+  await expect(words(page, /Video is made on the iPhone/)).toBeHidden();
 });
 
 test('clips of over 30 minutes rule video out', async ({ page }) => {
@@ -239,7 +241,7 @@ test('the preview holds every character, and no line wraps again', async ({
 test('a receipt is saved in slices of at most 2,000 px, without a photo’s metadata', async ({
   page,
 }) => {
-  const tagged = await photo(page, 1);
+  const tagged = photo(1);
   const comment = [...Buffer.from('+48.8577+002.2950/')];
   tagged.data.splice(2, 0, 0xff, 0xfe, 0, comment.length + 2, ...comment);
   await storeIdea(page, { body: sentences(40, '') }, [tagged]);
@@ -259,9 +261,7 @@ for (const [fault, data, message] of [
   ['damaged', [1, 2, 3], /“photo.jpg” could not be read/],
 ])
   test(`a ${fault} photo is named, and nothing is saved`, async ({ page }) => {
-    await storeIdea(page, { body: sentences(30, '') }, [
-      { ...(await photo(page, 1)), data },
-    ]);
+    await storeIdea(page, { body: sentences(30, '') }, [{ ...photo(1), data }]);
     await openExport(page);
     const downloads = watchDownloads(page);
     await shown(page, 'save-export').click();

@@ -1,42 +1,13 @@
-// Driving the Export screen, for its tests, its benchmark and its picture in the docs.
+// Driving the Export screen, for its tests and its benchmark.
 import { expect } from '@playwright/test';
 import { shown } from './app.mjs';
+import { photoFile } from './media.mjs';
 
-/** Runs in the page: a JPEG of one flat colour or, without one, of hills at dusk. */
-async function paint({ width, height, colour }) {
-  const canvas = new OffscreenCanvas(width, height);
-  const pen = canvas.getContext('2d');
-  const sky = pen.createLinearGradient(0, 0, 0, height * 0.7);
-  ['#3D5A98', '#E58F7B', '#FBD9A0'].forEach((stop, at) =>
-    sky.addColorStop(at / 2, stop),
-  );
-  pen.fillStyle = colour ?? sky;
-  pen.fillRect(0, 0, width, height);
-  if (!colour) {
-    pen.fillStyle = '#FFF4D6';
-    pen.arc(width * 0.68, height * 0.5, height * 0.1, 0, 7);
-    pen.fill();
-    ['#A5708A', '#6B5580', '#3B3F66', '#1F2947'].forEach((hill, row) => {
-      pen.beginPath();
-      pen.moveTo(0, height);
-      for (let x = 0; x <= width; x += 4) {
-        const along = (x / width) * (5 + row) + row * 2;
-        const swell = Math.sin(along) * 0.05 + Math.sin(along * 2.7) * 0.015;
-        pen.lineTo(x, height * (0.56 + row * 0.11 + swell));
-      }
-      pen.lineTo(width, height);
-      pen.fillStyle = hill;
-      pen.fill();
-    });
-  }
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg' });
-  return [...new Uint8Array(await blob.arrayBuffer())];
-}
-
-export async function photo(page, order, look = {}) {
-  const { width = 1200, height = 700, colour } = look;
-  const data = await page.evaluate(paint, { width, height, colour });
-  return { kind: 'photo', name: 'photo.jpg', order, width, height, data };
+/** A photo for `storeIdea`, after this many paragraphs. */
+export function photo(order, colour) {
+  const size = { width: 1200, height: 700 };
+  const { name, buffer } = photoFile({ ...size, colour });
+  return { kind: 'photo', name, order, ...size, data: [...buffer] };
 }
 
 /** Stores an idea with its media. An attachment without `data` has no file. */

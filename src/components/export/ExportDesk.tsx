@@ -1,5 +1,5 @@
 // The Export screen's body for one idea: the preview, the options under it, and the Save bar.
-import React from 'react';
+import React, { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { gap, hue } from '../../constants/tokens';
@@ -29,6 +29,9 @@ export const ExportDesk: React.FC<Props> = ({ idea }) => {
   const desk = useKeepsake(idea);
   const run = useExportRun();
   const { setup, output, keepsake, noVideo } = desk;
+  // A message about one choice of style and output says nothing about the next.
+  const dismiss = useEffectEvent(run.dismiss);
+  useEffect(() => dismiss(), [setup, output]);
   const running = run.progress !== undefined;
   return (
     <View style={styles.desk}>

@@ -12,6 +12,9 @@ import { Pager } from './Pager';
 import { KeepsakePage } from './pages/KeepsakePage';
 
 const SHARE_OF_WINDOW = 0.38;
+/** What a short window keeps for the header, a few rows of options and Save. */
+const LEAST_BESIDES = 400;
+const LEAST_HEIGHT = 120;
 
 interface Props {
   /** Absent until the first layout is done. */
@@ -20,7 +23,11 @@ interface Props {
 
 export const LivePreview: React.FC<Props> = ({ keepsake }) => {
   const { t } = useTranslation();
-  const height = Math.round(useWindowDimensions().height * SHARE_OF_WINDOW);
+  const whole = useWindowDimensions().height;
+  const height = Math.max(
+    LEAST_HEIGHT,
+    Math.round(Math.min(whole * SHARE_OF_WINDOW, whole - LEAST_BESIDES)),
+  );
   const [width, setWidth] = useState(0);
   const [wanted, setWanted] = useState(0);
   const leaves = keepsake?.leaves.slice(0, MOST_PAGES) ?? [];

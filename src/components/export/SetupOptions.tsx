@@ -1,11 +1,12 @@
 // The chosen style's palette, layout, material, font size and interleave.
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
-import { gap, hue } from '../../constants/tokens';
+import { StyleSheet, View } from 'react-native';
+import { gap } from '../../constants/tokens';
 import { FONT_SIZES, STYLES, type Setup } from '../../export/styles';
 import { Label } from '../common/Label';
 import { RoundButton } from '../common/RoundButton';
+import { Toggle } from '../common/Toggle';
 import { ChoiceRow, OptionRow } from './OptionRow';
 
 interface Props {
@@ -60,10 +61,9 @@ export const SetupOptions: React.FC<Props> = ({ setup, onChange }) => {
         </View>
       </OptionRow>
       <OptionRow label={t('exporting.interleave')}>
-        <Switch
+        <Toggle
           aria-label={t('exporting.interleave')}
           value={setup.interleaveImages}
-          trackColor={{ true: hue.accent }}
           onValueChange={interleaveImages => onChange({ interleaveImages })}
         />
       </OptionRow>

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { memoryFiles } from '../../../standins/memoryStorage';
 import { DiskFullError } from '../../types/storage';
 import { Emitter } from '../../utils/emitter';
@@ -57,6 +58,27 @@ test('images are shared in order, under names without the idea’s words', async
     [1, 2, 3].map(n => [`Idea-2026-10-18-0905-${n}.jpg`, `page ${n - 1}`]),
   );
   expect(order.onProgress.mock.calls.flat()).toEqual([1 / 3, 2 / 3, 1, 1]);
+});
+
+test('a PDF that is written in several parts opens whole', async () => {
+  const { run, order, files, sharing } = rig({ output: 'pdf' });
+  const jpeg = execFileSync(
+    'ffmpeg',
+    '-v error -f lavfi -i color -frames:v 1 -f mjpeg -'.split(' '),
+  );
+  // Each page is a view into the middle of a larger buffer, and is padded to 3 MB.
+  const buffer = new Uint8Array(3_000_001);
+  buffer.set(jpeg, 1);
+  order.draw.mockResolvedValue(buffer.subarray(1));
+  const append = jest.spyOn(files, 'append');
+  let input;
+  sharing.share = async ([path]) => (input = await files.readBytes(path));
+  expect(await run()).toBeUndefined();
+  expect(append).toHaveBeenCalledTimes(2);
+  const facts = execFileSync('pdfinfo', ['-'], { input }).toString();
+  expect(facts).toMatch(/Pages: +3\n/);
+  expect(facts).toMatch(/360 x 510 pts/);
+  expect(facts).not.toMatch(/Title|Producer|CreationDate/);
 });
 
 test.each([0, 1, 2])('a cancel at page %i leaves nothing', async page => {

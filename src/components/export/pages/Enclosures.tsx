@@ -41,7 +41,7 @@ interface SignProps {
 }
 
 const Sign: React.FC<SignProps> = ({ kind, size, colour }) => (
-  <Svg width={size} height={size} viewBox="0 0 16 16">
+  <Svg width={size} height={size} viewBox="0 0 16 16" style={styles.sign}>
     <Path
       d={SIGNS[kind]}
       fill="none"
@@ -177,6 +177,7 @@ const styles = StyleSheet.create({
     boxShadow: '0 1px 3px rgba(0, 0, 0, 0.28)',
   },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  sign: { flexShrink: 0 },
   words: { flexShrink: 1 },
   screen: { backgroundColor: '#16171A' },
 });

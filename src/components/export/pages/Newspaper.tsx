@@ -103,8 +103,8 @@ export const Newspaper: React.FC<BackdropProps> = props => {
           </Print>
           <Print
             {...small}
-            y={78}
-            size={50}
+            y={79}
+            size={44}
             face="masthead"
             align="center"
             bold
