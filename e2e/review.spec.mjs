@@ -137,3 +137,16 @@ test('the scope is locked without Pro, narrows the round with it, and goes when 
   await expect(progress(page)).toHaveText('2 / 3');
   await expect(cardText(page)).toHaveText('Plain');
 });
+
+test('a long title is shown whole, and Home counts the next round', async ({
+  page,
+}) => {
+  const title = 'A title that goes on and on. '.repeat(5).trim();
+  await review(page, [{ title, body: '' }]);
+  await expect(cardText(page)).toHaveText(title);
+  await button(page, 'Seen').click();
+  await expect(words(page, 'That’s every card')).toBeVisible();
+  await seed(page, [{ body: 'New' }]);
+  await openTab(page, 'Home');
+  await expect(shown(page, 'open-review')).toContainText('2 in the next round');
+});

@@ -92,3 +92,30 @@ export function align(older: string, newer: string): Alignment {
     change: best.cost / Math.max(1, wanted.length),
   };
 }
+
+const NEAR = 40;
+
+const lowerWords = (text: string, from: number, to?: number): string[] =>
+  wordsIn(text, Math.max(0, from), to).map(word => word.text.toLowerCase());
+
+/** Whether the newer text adds nothing but marks and capitals at the end. */
+export const endAlike = (older: string, newer: string): boolean =>
+  lowerWords(older, older.length - NEAR).join() ===
+  lowerWords(newer, older.length - NEAR).join();
+
+/** Whether the older text's last word has taken in more sound, given where the texts align. */
+export function lastWordGrew(
+  older: string,
+  newer: string,
+  end: number,
+): boolean {
+  const last = lowerWords(older, older.length - NEAR).pop() ?? '';
+  const aligned = lowerWords(newer, end - NEAR, end).pop() ?? '';
+  const [next = ''] = lowerWords(newer, end, end + NEAR);
+  return (
+    aligned !== last &&
+    (aligned.length > last.length ||
+      /\d/.test(last + aligned) ||
+      next.startsWith(last))
+  );
+}

@@ -1,6 +1,6 @@
 // Turns one run's transcripts into phrases, however the recogniser behaves after a pause.
 import type { ResultKind } from '../types/speech';
-import { align } from './align';
+import { align, endAlike, lastWordGrew } from './align';
 import { readResult, UNLIKE } from './reading';
 
 const PAUSE_MS = 1000;
@@ -16,6 +16,8 @@ export interface PhraseSink {
   revise(phrase: Phrase): void;
   /** The live phrase, if any, will not change again. */
   close(): void;
+  /** Makes the last closed phrase live again, in place of the live one. False once the user has acted. */
+  reopen(): boolean;
 }
 
 export class PhraseTracker {
@@ -24,6 +26,8 @@ export class PhraseTracker {
   private transcript = '';
   /** The start of the transcript that belongs to closed phrases. */
   private closed = '';
+  /** What was closed before the last closed phrase, while that phrase may still be reopened. */
+  private closedBefore?: string;
   private settled = false;
   /** After a pause the settled transcript came again as a partial. If that settles too, it was said again. */
   private echoed = false;
@@ -33,7 +37,10 @@ export class PhraseTracker {
   constructor(private readonly sink: PhraseSink) {}
 
   hear(result: string, kind: ResultKind, now: number): void {
-    const text = kind === 'partial' ? result : this.withoutReplay(result);
+    const text =
+      kind === 'partial'
+        ? result
+        : this.withClosedPart(this.withoutReplay(result));
     const { transcript, settled } = this;
     const same = text === transcript;
     if (same && kind === 'partial' && !settled) return;
@@ -49,6 +56,7 @@ export class PhraseTracker {
       this.closePhrase();
       this.earlier += ` ${this.transcript}`;
       this.closed = '';
+      this.closedBefore = undefined;
       this.frozen = false;
     } else if (reading === 'goesOnAfterPause') {
       if (this.isLive)
@@ -56,9 +64,12 @@ export class PhraseTracker {
       this.closePhrase();
     }
     if (reading !== 'addsNothing') {
-      // A late revision may turn out to open a new phrase, so the pause lasts until words are added.
-      if (!(paused && reading === 'revises' && transcript !== ''))
-        this.heardAt = now;
+      // A pause lasts until words are added: a late revision may yet open a new phrase, and a mark is no sound.
+      const silent =
+        reading === 'revises' &&
+        transcript !== '' &&
+        (paused || (kind === 'partial' && endAlike(transcript, text)));
+      if (!silent) this.heardAt = now;
       this.show(text);
       this.settled &&= !this.isLive;
     }
@@ -71,6 +82,7 @@ export class PhraseTracker {
   /** The user has taken over the words shown. Only words after them are passed on. */
   freeze(): void {
     this.closed = this.transcript;
+    this.closedBefore = undefined;
     this.frozen = true;
   }
 
@@ -91,8 +103,38 @@ export class PhraseTracker {
       : text;
   }
 
+  /** A closing result may hold only the live phrase of a transcript that was growing. */
+  private withClosedPart(text: string): string {
+    const { closed, transcript } = this;
+    if (
+      closed === '' ||
+      !this.isLive ||
+      align(closed, text).change < UNLIKE.closing
+    )
+      return text;
+    const live = transcript.slice(closed.length);
+    if (align(live, text).change >= UNLIKE.longer) return text;
+    return `${closed} ${/^ *\p{Ll}/u.test(live) ? text[0].toLowerCase() + text.slice(1) : text}`;
+  }
+
+  /** Where the text's live phrase starts. A word that spans a pause, as "can … not" may, joins the two phrases. */
+  private liveStart(text: string): number {
+    const { closed, closedBefore } = this;
+    if (closed === '') return 0;
+    const { end } = align(closed, text);
+    if (
+      closedBefore === undefined ||
+      !lastWordGrew(closed, text, end) ||
+      !this.sink.reopen()
+    )
+      return end;
+    this.closed = closedBefore;
+    this.closedBefore = undefined;
+    return this.liveStart(text);
+  }
+
   private show(text: string): void {
-    let start = this.closed === '' ? 0 : align(this.closed, text).end;
+    let start = this.liveStart(text);
     // The stop or comma that the recogniser adds to frozen words has no place at the new caret.
     if (this.frozen)
       start += /^[.,。，]*/.exec(text.slice(start, start + 3))?.[0].length ?? 0;
@@ -110,7 +152,10 @@ export class PhraseTracker {
   }
 
   private closePhrase(): void {
-    if (this.isLive) this.frozen = false;
+    if (this.isLive) {
+      this.closedBefore = this.frozen ? undefined : this.closed;
+      this.frozen = false;
+    }
     this.closed = this.transcript;
     this.sink.close();
   }

@@ -76,7 +76,15 @@ function readClosing(
   { transcript, settled, paused }: Moment,
 ): Reading {
   const midPhrase = !paused && !settled;
-  if (text.length >= transcript.length * TRUNCATED) {
+  const truncated = text.length < transcript.length * TRUNCATED;
+  // It may drop a stray last word. Any more are words that were heard.
+  if (
+    text.length < transcript.length &&
+    wordList(transcript).includes(wordList(text)) &&
+    (truncated || wordsIn(transcript).length > wordsIn(text).length + 1)
+  )
+    return 'addsNothing';
+  if (!truncated) {
     const secondThoughts = !settled || (kind === 'final' && !paused);
     return midPhrase
       ? 'revises'
@@ -86,11 +94,11 @@ function readClosing(
           secondThoughts ? UNLIKE.closing : UNLIKE.opening,
         );
   }
-  // Much shorter: only a respelling, such as "25" for "twenty five", may replace the words shown.
+  // Much shorter: only a close respelling, such as "25" for "twenty five", may replace the words shown.
   const { change } = align(transcript, text);
-  if (wordList(transcript).includes(wordList(text))) return 'addsNothing';
   if (change < UNLIKE.opening) return 'revises';
-  return midPhrase || (!settled && change < UNLIKE.closing)
+  const inDigits = change < 1 && /\d/.test(text) && !/\d/.test(transcript);
+  return midPhrase || (!settled && (change < UNLIKE.closing || inDigits))
     ? 'addsNothing'
     : 'startsAgain';
 }

@@ -28,6 +28,8 @@ export class Scribe implements PhraseSink {
   /** The phrases on screen that can be taken back. The last is the live one while `live` is "written". */
   private written: Written[] = [];
   private live?: 'waiting' | 'written';
+  /** How many of the newest written phrases follow one another, untouched by the user. */
+  private unbroken = 0;
   private readonly hold: Alarm;
   private readonly stopListening: () => void;
 
@@ -61,26 +63,38 @@ export class Scribe implements PhraseSink {
     this.live = undefined;
   }
 
+  reopen(): boolean {
+    if (this.unbroken < (this.live ? 2 : 1)) return false;
+    if (this.live) this.takeBack();
+    this.unbroken = 1;
+    this.live = 'written';
+    return true;
+  }
+
   /** Takes back the newest phrase, and restores a selection that it replaced. */
   undo(): void {
     this.freeze();
-    const last = this.waiting.length === 0 ? this.written.pop() : undefined;
-    this.setWaiting(this.waiting.slice(0, -1));
-    if (last) {
-      const { field, start, replaced } = last;
-      this.draft.write(
-        field,
-        { start, end: this.outerEnd(last), text: replaced },
-        { start, end: start + replaced.length },
-      );
-    }
+    if (this.waiting.length === 0) this.takeBack();
+    else this.setWaiting(this.waiting.slice(0, -1));
     this.host.onChange();
   }
 
   /** Writes what is waiting, and stops following the draft. */
   dispose(): void {
     this.stopListening();
-    this.release();
+    this.release(true);
+  }
+
+  private takeBack(): void {
+    const last = this.written.pop();
+    this.unbroken = 0;
+    if (!last) return;
+    const { field, start, replaced } = last;
+    this.draft.write(
+      field,
+      { start, end: this.outerEnd(last), text: replaced },
+      { start, end: start + replaced.length },
+    );
   }
 
   private makeWay(action: UserAction): void {
@@ -88,7 +102,10 @@ export class Scribe implements PhraseSink {
     if (action.type === 'rearrange') this.written = [];
     if (action.type === 'edit')
       this.written = survivors(this.written, action.field, action.splice);
-    this.hold.set(HOLD_MS, () => this.release());
+    this.unbroken = 0;
+    // Words heard before a selection was made were not meant to replace it.
+    const early = this.waiting.length > 0;
+    this.hold.set(HOLD_MS, () => this.release(early));
     this.host.onChange();
   }
 
@@ -97,13 +114,13 @@ export class Scribe implements PhraseSink {
     this.live = undefined;
   }
 
-  private release(): void {
+  private release(spareSelection: boolean): void {
     const { waiting, live } = this;
     this.hold.clear();
     this.setWaiting([]);
     for (const phrase of waiting) {
       this.live = undefined;
-      this.write(phrase);
+      this.write(phrase, spareSelection);
     }
     if (!live) this.live = undefined;
     this.host.onChange();
@@ -135,11 +152,11 @@ export class Scribe implements PhraseSink {
     return { field, splice: { ...caretAt(at), text: text + space } };
   }
 
-  private write(phrase: Phrase): void {
+  private write(phrase: Phrase, spareSelection = false): void {
     const old =
       this.live === 'written'
         ? this.written[this.written.length - 1]
-        : this.placeFor(phrase);
+        : this.placeFor(phrase, spareSelection);
     if (!old) return;
     const { field, start } = old;
     const source = this.draft.textOf(field);
@@ -164,6 +181,7 @@ export class Scribe implements PhraseSink {
       this.live === 'written'
         ? this.written.slice(0, -1)
         : this.written.slice(1 - UNDO_DEPTH);
+    if (!this.live) this.unbroken++;
     this.written = [
       ...others,
       { ...old, end: start + text.length, spaceAfter },
@@ -172,10 +190,13 @@ export class Scribe implements PhraseSink {
   }
 
   /** Where a new phrase goes. A mark alone never replaces a selection. */
-  private placeFor({ text }: Phrase): Written | undefined {
+  private placeFor(
+    { text }: Phrase,
+    spareSelection: boolean,
+  ): Written | undefined {
     const { field, start, end } = this.draft.caret;
     const source = this.draft.textOf(field);
-    if (start === end)
+    if (start === end || spareSelection)
       return {
         field,
         ...caretAt(outsideWords(source, end)),

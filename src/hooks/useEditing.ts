@@ -1,9 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
+import i18next from 'i18next';
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { Dictation } from '../dictation/dictation';
-import type { Draft } from '../journal/draft';
+import { isBlank, type Draft } from '../journal/draft';
 import { holdDraft } from '../store/drafts';
+import { saveIdea } from '../store/ideas';
 import { selectIdea } from '../store/selectors';
+import { announce } from '../utils/announce';
 import { newId } from '../utils/ids';
 import { useAct, useJournal, useRuntime } from './runtime';
 
@@ -37,11 +40,20 @@ export function useEditing(
     const stopWatching = services.lifecycle.listen(phase =>
       dictation.setAppPhase(phase),
     );
+    const opening = { ...draft.content(), attachments: [] };
     setEditing({ draft, dictation });
     return () => {
       stopWatching();
       // The last words may come after the Editor has gone, and belong to this idea.
-      void dictation.dispose().then(release);
+      void dictation.dispose().then(() => {
+        release();
+        if (draft.isDiscarded || isBlank(opening) || !isBlank(draft.content()))
+          return;
+        announce(i18next.t('editor.emptied'), {
+          label: i18next.t('common.undo'),
+          onPress: () => act(saveIdea(draft.id, opening)),
+        });
+      });
     };
   }, [ready, ideaId, cabinetId, act, services, sound]);
 

@@ -145,7 +145,9 @@ export class Draft {
       length > MAX_TEXT_LENGTH &&
       splice.text.length > splice.end - splice.start
     ) {
-      this.show({ ...this.current, tooLong: true });
+      // A new caret object has the field put its selection back.
+      const { caret: old } = this.current;
+      this.show({ ...this.current, caret: old && { ...old }, tooLong: true });
       return false;
     }
     this.change({ ...next, caret: { ...caret, field }, tooLong: false });

@@ -75,27 +75,32 @@ export class FieldMirror {
 
   /** The field's change event. */
   changed(text: string): void {
-    const readings = this.candidates()
-      .filter(value => value.text !== text)
-      .map(value => ({
-        value,
-        edit: spliceBetween(value.text, text, value.caret.end),
-      }));
-    if (readings.length === 0) return;
-    const { value, edit } = readings.reduce((best, next) =>
+    if (text === this.newest.text) return;
+    const readings = this.candidates().map(value => ({
+      value,
+      edit: spliceBetween(value.text, text, value.caret.end),
+    }));
+    const others = readings.filter(({ value }) => value.text !== text);
+    const { value, edit } = others.reduce((best, next) =>
       effort(next.value, next.edit) <= effort(best.value, best.edit)
         ? next
         : best,
     );
+    // A tap can raise a change event with the text as it was. Only a backspace truly gives back an older value.
+    const isBackspace =
+      value === this.newest && edit.text === '' && effort(value, edit) <= 1;
+    if (others.length < readings.length && !isBackspace) return;
 
-    this.values = [{ text, caret: caretAt(edit.start + edit.text.length) }];
     const current = this.draft.textOf(this.field);
-    this.draft.edit(
+    this.values = [{ text, caret: caretAt(edit.start + edit.text.length) }];
+    const accepted = this.draft.edit(
       this.field,
       value.text === current
         ? edit
         : rebased(edit, spliceBetween(value.text, current, value.caret.end)),
     );
+    if (!accepted)
+      this.values = [{ text: current, caret: caretAt(current.length) }];
   }
 
   /** The field's selection event, with the text that it held then. */

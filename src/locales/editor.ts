@@ -23,6 +23,7 @@ const en = {
   deleteWarning: 'Its text and attachments will be gone for good.',
   tooLong:
     'That would pass the limit of 200,000 characters, so it was not added. Go on in a new idea.',
+  emptied: 'The empty idea was deleted',
   gone: 'This idea is gone',
   goneHelp: 'It has been deleted.',
 };
@@ -51,6 +52,7 @@ const zh: typeof en = {
   deleteQuestion: '删除这个想法？',
   deleteWarning: '它的文字和附件将被永久删除。',
   tooLong: '这会超过 200,000 字的上限，因此没有添加。请在新想法中继续。',
+  emptied: '已删除这个空白的想法',
   gone: '这个想法已不存在',
   goneHelp: '它已被删除。',
 };

@@ -1,7 +1,6 @@
 // Writes or dictates one idea.
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../components/common/EmptyState';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 import { CabinetPill } from '../components/editor/CabinetPill';
@@ -42,14 +41,8 @@ export const EditorScreen: React.FC<ScreenProps<'Editor'>> = ({ route }) => {
       title={<CabinetPill draft={editing.draft} />}
       actions={<IdeaActions {...editing} />}
     >
-      <View style={styles.fill} onMagicTap={() => editing.dictation.toggle()}>
-        <DraftPage {...editing} autoFocus={!ideaId && !listen} />
-        <EditorDock {...editing} listen={listen} />
-      </View>
+      <DraftPage {...editing} autoFocus={!ideaId && !listen} />
+      <EditorDock {...editing} listen={listen} />
     </ScreenFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

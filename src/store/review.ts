@@ -76,8 +76,11 @@ export function selectCardsLeft(state: RootState): number | undefined {
   if (!selectIsWhole(state)) return undefined;
   return selectProgress(state)?.handled
     ? selectStanding(state)?.left
-    : selectInScope(state).length;
+    : selectNextRoundSize(state);
 }
+
+export const selectNextRoundSize = (state: RootState): number =>
+  selectInScope(state).length;
 
 const freshQueue = (state: RootState, scope: ReviewScope): string[] =>
   queueOf(

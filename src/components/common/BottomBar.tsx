@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { gap, hue } from '../../constants/tokens';
 import { Glyph } from './Glyph';
 import { Label } from './Label';
@@ -14,6 +14,12 @@ const TABS = {
   Review: 'albums',
   Settings: 'settings',
 } as const;
+
+// On iOS `tab` gives no trait: VoiceOver knows a tab as a button in a tab bar.
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', item: 'button' } as const)
+    : ({ bar: 'tablist', item: 'tab' } as const);
 
 export type Tab = keyof typeof TABS;
 
@@ -36,14 +42,14 @@ export const BottomBar: React.FC<Props> = ({ current }) => {
     });
   };
   return (
-    <View role="tablist" style={styles.bar}>
+    <View accessibilityRole={ROLES.bar} style={styles.bar}>
       {(Object.keys(TABS) as Tab[]).map(name => {
         const on = name === current;
         const colour = on ? hue.accentInk : hue.softInk;
         return (
           <Tappable
             key={name}
-            role="tab"
+            role={ROLES.item}
             aria-selected={on}
             onPress={() => open(name)}
             style={styles.tab}

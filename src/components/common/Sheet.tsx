@@ -1,4 +1,5 @@
 // A bottom sheet with a handle, a title and a round close button.
+import { useIsFocused } from '@react-navigation/native';
 import React, { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -33,6 +34,11 @@ const SlidingPanel: React.FC<Props> = ({ control, title, children }) => {
     if (control.phase === 'open') sheet.current?.show();
     if (control.phase === 'closing') sheet.current?.hide();
   }, [control.phase]);
+  // A link can put another screen in front, and this sheet's actions are not for it.
+  const inFront = useIsFocused();
+  useEffect(() => {
+    if (!inFront) void control.hide();
+  }, [inFront, control]);
 
   // The library's drag would take the touches of content that has to scroll, so it stays off.
   return (

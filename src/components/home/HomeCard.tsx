@@ -8,7 +8,7 @@ import { gap, hue } from '../../constants/tokens';
 import { useAct, useJournal } from '../../hooks/runtime';
 import { useFrontState } from '../../hooks/useFrontState';
 import { changeSettings } from '../../store/commit';
-import { selectCardsLeft } from '../../store/review';
+import { selectCardsLeft, selectNextRoundSize } from '../../store/review';
 import { selectSettings } from '../../store/selectors';
 import { countCharacters } from '../../utils/characters';
 import { Glyph } from '../common/Glyph';
@@ -68,9 +68,11 @@ export const HomeCard: React.FC = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useFrontState(selectCardsLeft);
-  const left = count
-    ? t('home.cardsLeft', { count })
-    : t(count === 0 ? 'home.noCards' : 'common.loading');
+  const cards = useFrontState(state =>
+    count === 0 ? selectNextRoundSize(state) : 0,
+  );
+  const none = cards > 0 ? t('home.nextRound', { cards }) : t('home.noCards');
+  const some = count ? t('home.cardsLeft', { count }) : t('common.loading');
   return (
     <Panel style={styles.card}>
       <HomeLine />
@@ -79,7 +81,7 @@ export const HomeCard: React.FC = () => {
         testID="open-review"
         glyph="albums"
         label={t('home.review')}
-        detail={left}
+        detail={count === 0 ? none : some}
         trailing={<Glyph name="chevron-forward" size={18} />}
         onPress={() => navigation.navigate('Review')}
         style={styles.review}

@@ -50,16 +50,6 @@ export const CardFace: React.FC<Props> = ({ id }) => {
           onPress={() => navigation.navigate('Editor', { ideaId: id })}
         />
       </View>
-      {idea.title ? (
-        <Label
-          variant="heading"
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.5}
-          style={styles.title}
-        >
-          {idea.title}
-        </Label>
-      ) : null}
       <CardPages idea={idea} attachments={attachments} />
     </>
   );
@@ -75,5 +65,4 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   origin: { flex: 1, marginLeft: gap.xs },
-  title: { marginHorizontal: 20, marginBottom: gap.s },
 });

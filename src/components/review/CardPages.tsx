@@ -21,6 +21,8 @@ const MEDIA_HEIGHTS = {
 };
 /** A short idea is set larger and near the middle, so that it holds the card. */
 const SHORT = 140;
+/** A longer title is paged with the text. */
+const HEADING = 60;
 
 interface Props {
   idea: Idea;
@@ -40,7 +42,20 @@ export const CardPages: React.FC<Props> = ({
   }>();
   const [turned, setTurned] = useState(0);
 
-  const flow = useMemo(() => toFlow(body, attachments), [body, attachments]);
+  const heading =
+    title && title.length <= HEADING && !title.includes('\n')
+      ? title
+      : undefined;
+  const flow = useMemo(() => {
+    const {
+      stretches: [first, ...rest],
+      attachments: placed,
+    } = toFlow(body, attachments);
+    return {
+      stretches: [title && !heading ? `${title}\n\n${first}` : first, ...rest],
+      attachments: placed,
+    };
+  }, [title, heading, body, attachments]);
   const short = !title && body.length <= SHORT && attachments.length === 0;
   const { fontSize, lineHeight } = short ? typeScale.aside : typeScale.prose;
   const textStyle = useMemo(
@@ -74,6 +89,15 @@ export const CardPages: React.FC<Props> = ({
 
   return (
     <>
+      {heading && (
+        <Label
+          variant="heading"
+          maxFontSizeMultiplier={1.5}
+          style={styles.heading}
+        >
+          {heading}
+        </Label>
+      )}
       <View
         testID="card-page"
         style={styles.page}
@@ -154,6 +178,7 @@ export const CardPages: React.FC<Props> = ({
 };
 
 const styles = StyleSheet.create({
+  heading: { marginHorizontal: 20, marginBottom: gap.s },
   page: { flex: 1, marginHorizontal: 20 },
   taps: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
   tapBack: { flex: 1 },

@@ -23,7 +23,12 @@ test.each(cases.map(one => [one.name, one]))('%s', async (_name, one) => {
 /** "p:" is a partial result, "s:" a settled one, "f:" a final; "…" is a pause, "■" the mic button. */
 function stepsOf(script) {
   const kinds = { p: 'partial', s: 'settled', f: 'final', t: 'type' };
-  const marks = { '…': ['wait', 1500], '■': ['mic'], '↶': ['undo'] };
+  const marks = {
+    '…': ['wait', 1500],
+    '·': ['wait', 700],
+    '■': ['mic'],
+    '↶': ['undo'],
+  };
   return [
     ['mic'],
     ...script
@@ -71,6 +76,43 @@ test.each([
   ['p:Lemons. / … / p:Lemon / p:Melon soup', 'Lemon melon soup'],
   ['p:Fries minding / … / p:Reminding', 'Fries minding reminding'],
   ['p:Note book / … / p:Notebook', 'Notebook'],
+  [
+    'p:I think we can / … / p:I think we can not / p:I think we cannot go.',
+    'I think we cannot go.',
+  ],
+  ['s:房租是2000 / … / p:房租是2500元', '房租是2500元'],
+  [
+    's:Her number is 415 / … / p:Her number is 415-555-1234.',
+    'Her number is 415-555-1234.',
+  ],
+  [
+    's:Her number is 415 / … / p:Her number is 415555 / s:Her number is 415555 / … / p:Her number is 415-555-1234.',
+    'Her number is 415-555-1234.',
+  ],
+  ['s:Meet at three / … / p:Meet at 3:30 tomorrow', 'Meet at 3:30 tomorrow'],
+  [
+    's:Hello. / … / p:Hello. I need a note / … / p:Hello. I need a note book / p:Hello. I need a notebook today. / ↶',
+    'Hello.',
+  ],
+  [
+    'p:Call the dentist / · / p:Call the dentist. / · / p:Buy / p:Buy milk',
+    'Call the dentist. Buy milk',
+  ],
+  ['p:买牛奶 / · / p:买牛奶。 / · / p:明天开会', '买牛奶。明天开会'],
+  [
+    'p:Call the dentist about the appointment on Monday / ■ / f:Call the dentist about the appointment',
+    'Call the dentist about the appointment on Monday',
+  ],
+  [
+    'p:Go forward ten metres the / s:Go forward ten metres.',
+    'Go forward ten metres.',
+  ],
+  [
+    'p:Call mum / … / p:Call mum then buy milk and eggs / ■ / f:Then buy milk and eggs and bread.',
+    'Call mum then buy milk and eggs and bread.',
+  ],
+  ['p:百分之五十 / … / s:50%', '百分之五十'],
+  ['p:Half past three / … / s:3:30', 'Half past three'],
   ['s:No. / p:Not / p:Not today', 'No. Not today'],
   ['p:I scream / … / p:Ice cream', 'Ice cream'],
   ['p:I scream / … / p:Ice cream for dinner', 'Ice cream for dinner'],

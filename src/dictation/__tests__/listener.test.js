@@ -200,6 +200,35 @@ test('a phrase that the user has corrected is not undone', async () => {
   expect(app.dictation.view().canUndo).toBe(false);
 });
 
+test('words heard before a selection was made do not replace it', async () => {
+  const app = rig('Buy milk|');
+  await app.mic();
+  app.input.type(',').deliver();
+  await app.partial('Fresh');
+  app.input.select(0, 3).deliver();
+  await app.wait(700);
+  expect(app.input.text).toBe('Buy fresh milk,');
+});
+
+test.each(['明天去买菜', '明天'])(
+  'a change event that only repeats %s changes nothing',
+  async text => {
+    const app = rig();
+    await app.mic();
+    await app.partial('明天');
+    await app.partial('明天去买菜');
+    app.input.mirror.changed(text);
+    expect(app.draft.textOf(0)).toBe('明天去买菜');
+  },
+);
+
+test('a refused paste leaves the text and its selection as they were', () => {
+  const { input } = rig('Keep [these] words');
+  input.type('x'.repeat(MAX_TEXT_LENGTH)).deliver();
+  input.type('those').deliver();
+  expect(input.text).toBe('Keep those words');
+});
+
 describe('a keystroke that races a write', () => {
   test.each([
     ['typing', input => input.type('!'), 'Buy milk and!'],

@@ -2,11 +2,13 @@
 import '@shopify/flash-list/jestSetup';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import React from 'react';
-import { Text, TextInput } from 'react-native';
+import { Linking, Modal, Text, TextInput } from 'react-native';
 import { App } from '../../../App';
 import { withStandIns } from '../../../standins';
 import { memoryDatabases, memoryFiles } from '../../../standins/memoryStorage';
 import { systemClock } from '../../utils/clock';
+
+jest.mock('react-native-keychain', () => ({}));
 
 const listen = () => () => {};
 const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -56,7 +58,7 @@ test('an idea is typed, dictated into, listed and met again on a card', async ()
     /^Typed\. Spoken/,
   );
 
-  await tap(screen.getByRole('tab', { name: 'Review' }));
+  await tap(screen.getByTestId('open-review'));
   const layout = { nativeEvent: { layout: { width: 300, height: 400 } } };
   fireEvent(screen.getByTestId('card-page'), 'layout', layout);
   const sample = screen
@@ -79,7 +81,7 @@ test('the other screens open', async () => {
   expect(screen.getByTestId('match').props.children).toBe('heron');
   await tap(screen.getByTestId('back'));
 
-  await tap(screen.getByRole('tab', { name: 'Cabinets' }));
+  await tap(screen.getByText('Cabinets'));
   await tap(screen.getByTestId('new-cabinet'));
   fireEvent.changeText(screen.getByLabelText('Name'), 'Travel');
   await tap(screen.getByText('Save'));
@@ -87,7 +89,20 @@ test('the other screens open', async () => {
   expect(screen.getByText('This cabinet is empty')).toBeTruthy();
   await tap(screen.getByTestId('back'));
 
-  await tap(screen.getByRole('tab', { name: 'Settings' }));
+  await tap(screen.getByText('Settings'));
   await tap(screen.getByText('Subscription'));
   expect(screen.getByText('Lifetime')).toBeTruthy();
+});
+
+test('a link closes the sheet of the screen that it covers', async () => {
+  const standIns = await launched();
+  await act(() => standIns.seed([{ body: 'Old' }]));
+  await tap(screen.getByTestId('idea-row'));
+  await tap(screen.getByTestId('more'));
+  const sheet = () => screen.UNSAFE_getByType(Modal);
+  expect(sheet().props.visible).toBe(true);
+  const [, onLink] = Linking.addEventListener.mock.calls.at(-1);
+  act(() => onLink({ url: 'ideajournal://new' }));
+  await pass(2000);
+  expect(sheet().props.visible).toBe(false);
 });
