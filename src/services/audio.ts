@@ -77,9 +77,11 @@ export const player: Player = {
       await stopPlaying();
       throw error;
     }
+    let started = false;
     device.addPlayBackListener((event: PlayerEvent) => {
       // It is also paused in the instant before it starts.
-      const paused = event.isPaused && event.currentPosition > 0;
+      started ||= !event.isPaused;
+      const paused = event.isPaused && started;
       if (!paused && !event.isFinished)
         return onProgress(event.currentPosition);
       // The player also pauses at the end, just before it says that it has finished.
