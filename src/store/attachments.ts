@@ -112,6 +112,12 @@ async function reasonFor(
     : 'unreadable';
 }
 
+const lastAdded = new WeakMap<Draft, string>();
+
+/** The id of the attachment that the user added last since the draft was opened. */
+export const lastAddedTo = (draft: Draft): string | undefined =>
+  lastAdded.get(draft);
+
 const keep =
   (draft: Draft, chosen: Chosen): Thunk<Promise<Trouble | undefined>> =>
   async (dispatch, _getState, { services }) => {
@@ -131,7 +137,10 @@ const keep =
     const spare = stored.splice(
       draft.isDiscarded ? 0 : Math.max(0, draft.roomForAttachments),
     );
-    if (stored.length > 0) draft.attach(stored.map(({ record }) => record));
+    if (stored.length > 0) {
+      lastAdded.set(draft, stored[stored.length - 1].record.id);
+      draft.attach(stored.map(({ record }) => record));
+    }
     await Promise.allSettled([
       ...spare.map(({ path }) => services.files.remove(path)),
       ...chosen.map(item => item && services.media.pickers.discard(item.uri)),

@@ -3,17 +3,14 @@ import React, { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { corner, gap, hue, lift } from '../../constants/tokens';
-import { useServices } from '../../hooks/runtime';
 import type { Draft } from '../../journal/draft';
+import { lastAddedTo } from '../../store/attachments';
 import type { Attachment } from '../../types/model';
 import { Glyph } from '../common/Glyph';
 import { Tappable } from '../common/Tappable';
 import { AttachmentView } from './AttachmentView';
 import { BlockTools } from './BlockTools';
 import { nameOf } from './looks';
-
-/** A block that appears with a record this young was just added, and is scrolled into view. */
-const JUST_ADDED_MS = 2000;
 
 interface Props {
   draft: Draft;
@@ -26,16 +23,12 @@ const Block: React.FC<Props> = ({ draft, attachment, reveal }) => {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const block = useRef<View>(null);
-  const { clock } = useServices();
-  const [justAdded] = useState(
-    () =>
-      Math.abs(clock.now() - Date.parse(attachment.updatedAt)) < JUST_ADDED_MS,
-  );
+  const { id } = attachment;
   useEffect(() => {
     const view = block.current;
-    if (justAdded)
+    if (lastAddedTo(draft) === id)
       view?.measure((_x, _y, _width, height) => reveal?.(view, height));
-  }, [justAdded, reveal]);
+  }, [draft, id, reveal]);
   const [moves, setMoves] = useState(0);
   useEffect(() => {
     if (moves > 0 && block.current) reveal?.(block.current, gap.xl);
@@ -50,7 +43,7 @@ const Block: React.FC<Props> = ({ draft, attachment, reveal }) => {
     >
       <View style={styles.dot}>
         <Glyph
-          name={open ? 'close' : 'ellipsis-horizontal'}
+          name={open ? 'checkmark' : 'ellipsis-horizontal'}
           size={18}
           colour={hue.ink}
         />
