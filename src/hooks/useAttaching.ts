@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import i18next from 'i18next';
 import { useCallback, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { MAX_ATTACHMENTS } from '../constants/limits';
 import type { Draft } from '../journal/draft';
 import { attachFrom, type Source, type Trouble } from '../store/attachments';
@@ -70,8 +69,6 @@ export function useAttaching(draft: Draft): Attaching {
   };
 
   const add: Attaching['add'] = async source => {
-    // A second tap while the sheet slides away would open a second picker.
-    if (sheet.phase === 'closing') return;
     await sheet.hide();
     if (!inFront.current) return;
     setTrouble(undefined);
@@ -88,7 +85,6 @@ export function useAttaching(draft: Draft): Attaching {
 
   const show = (): void => {
     if (draft.roomForAttachments <= 0) return setTrouble({ reason: 'limit' });
-    Keyboard.dismiss();
     sheet.show();
   };
 
