@@ -58,7 +58,7 @@ export const AttachStatus: React.FC<Props> = ({
 };
 
 const styles = StyleSheet.create({
-  note: { marginHorizontal: gap.m, marginBottom: gap.s },
+  note: { marginHorizontal: gap.m, marginVertical: gap.s },
   busy: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -39,12 +39,11 @@ export const AttachmentView: React.FC<Props> = ({
   const syncing = useJournal(state => state.journal.settings.syncEnabled);
   const uri = useFileUri(attachment);
   const KindView = VIEWS[attachment.kind];
-  const fills = height !== undefined;
   const awaited = syncing && attachment.revision !== undefined;
   return (
     <View
       testID={`attachment-${attachment.kind}`}
-      style={fills && [styles.box, { height }]}
+      style={height !== undefined && [styles.box, { height }]}
     >
       {uri === null ? (
         <Placeholder
@@ -57,7 +56,7 @@ export const AttachmentView: React.FC<Props> = ({
           key={attachment.id}
           attachment={attachment}
           uri={uri}
-          fills={fills}
+          height={height}
           accessory={accessory}
         />
       )}

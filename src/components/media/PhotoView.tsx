@@ -6,13 +6,13 @@ import { hue } from '../../constants/tokens';
 import { useNearScreen } from '../../hooks/useNearScreen';
 import { useOpening } from '../../hooks/useOpening';
 import { Tappable } from '../common/Tappable';
-import { frameOf, mediaStyles, nameOf, type MediaProps } from './looks';
+import { mediaStyles, nameOf, ratioOf, type MediaProps } from './looks';
 import { Placeholder } from './Placeholder';
 
 export const PhotoView: React.FC<MediaProps> = ({
   attachment,
   uri,
-  fills,
+  height,
   accessory,
 }) => {
   const { t } = useTranslation();
@@ -27,17 +27,25 @@ export const PhotoView: React.FC<MediaProps> = ({
         accessory={accessory}
       />
     );
+  const aspectRatio = ratioOf(attachment);
   return (
-    <View ref={frame} style={[frameOf(fills, attachment), styles.ground]}>
+    <View
+      ref={frame}
+      style={[
+        mediaStyles.frame,
+        styles.ground,
+        { maxWidth: height && height * aspectRatio },
+      ]}
+    >
       <Tappable
         aria-label={t('media.openPhoto')}
         onPress={open}
-        style={mediaStyles.filling}
+        style={{ aspectRatio }}
       >
         {near && uri && (
           <Image
             source={{ uri }}
-            resizeMode={fills ? 'contain' : 'cover'}
+            resizeMode="cover"
             onError={() => setBroken(uri)}
             accessibilityIgnoresInvertColors
             style={mediaStyles.filling}
@@ -49,4 +57,6 @@ export const PhotoView: React.FC<MediaProps> = ({
   );
 };
 
-const styles = StyleSheet.create({ ground: { backgroundColor: hue.well } });
+const styles = StyleSheet.create({
+  ground: { alignSelf: 'center', backgroundColor: hue.well },
+});

@@ -7,15 +7,16 @@ import { usePlaying } from '../../hooks/usePlaying';
 import { clockFace } from '../../utils/duration';
 import { Glyph } from '../common/Glyph';
 import { Label } from '../common/Label';
+import { RoundButton } from '../common/RoundButton';
 import { Tappable } from '../common/Tappable';
-import { frameOf, mediaStyles, nameOf, type MediaProps } from './looks';
-import { ROW_TEXT } from './MediaRow';
+import { mediaStyles, nameOf, ratioOf, type MediaProps } from './looks';
+import { MediaRow, ROW_TEXT } from './MediaRow';
 import { VideoPlayer } from './VideoPlayer';
 
 export const VideoView: React.FC<MediaProps> = ({
   attachment,
   uri,
-  fills,
+  height,
   accessory,
 }) => {
   const { t } = useTranslation();
@@ -34,49 +35,68 @@ export const VideoView: React.FC<MediaProps> = ({
     stop();
   };
   const length = attachment.durationMs ? clockFace(attachment.durationMs) : '';
+  const caption = [nameOf(attachment), length].filter(Boolean).join(' · ');
+  const frame = [
+    mediaStyles.frame,
+    styles.ground,
+    height === undefined ? { aspectRatio: ratioOf(shape) } : { height },
+  ];
 
-  return (
-    <View style={[frameOf(fills, shape), styles.ground]}>
-      {state === 'playing' && uri ? (
-        <VideoPlayer
-          uri={uri}
-          gone={gone}
-          onShape={setShape}
-          onEnd={stop}
-          onError={fail}
-        />
-      ) : (
-        <>
-          <Tappable
-            aria-label={t('media.playVideo', { length })}
-            onPress={() => isOn || start()}
-            style={styles.tile}
-          >
-            <View style={styles.play}>
-              <Glyph name="play" size={26} colour={hue.onFill} />
-            </View>
-            <Label
-              variant="control"
-              colour={hue.onFill}
-              style={styles.caption}
-              {...ROW_TEXT}
-            >
-              {state === 'failed'
-                ? t('media.unplayable')
-                : [nameOf(attachment), length].filter(Boolean).join(' · ')}
+  // The system's controls take every corner of a player, so the accessory moves below it.
+  if (state === 'playing' && uri)
+    return (
+      <View style={styles.withStrip}>
+        <View style={frame}>
+          <VideoPlayer
+            uri={uri}
+            gone={gone}
+            onShape={setShape}
+            onEnd={stop}
+            onError={fail}
+          />
+        </View>
+        {accessory && (
+          <MediaRow accessory={accessory}>
+            <RoundButton
+              glyph="stop"
+              variant="filled"
+              label={t('media.stopVideo')}
+              onPress={stop}
+            />
+            <Label variant="control" {...ROW_TEXT}>
+              {caption}
             </Label>
-          </Tappable>
-          <View style={mediaStyles.corner}>{accessory}</View>
-        </>
-      )}
+          </MediaRow>
+        )}
+      </View>
+    );
+  return (
+    <View style={frame}>
+      <Tappable
+        aria-label={t('media.playVideo', { length })}
+        onPress={() => isOn || start()}
+        style={styles.tile}
+      >
+        <View style={styles.play}>
+          <Glyph name="play" size={26} colour={hue.onFill} />
+        </View>
+        <Label
+          variant="control"
+          colour={hue.onFill}
+          style={styles.caption}
+          {...ROW_TEXT}
+        >
+          {state === 'failed' ? t('media.unplayable') : caption}
+        </Label>
+      </Tappable>
+      <View style={mediaStyles.corner}>{accessory}</View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  ground: {
-    backgroundColor: hue.scrim,
-  },
+  ground: { backgroundColor: hue.scrim },
+  withStrip: { gap: gap.xs },
   tile: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   play: {
     alignItems: 'center',

@@ -1,7 +1,7 @@
 // What the views of each kind of attachment share.
 import i18next from 'i18next';
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CABINET_SWATCHES, corner, gap } from '../../constants/tokens';
 import type { Attachment, MediaKind } from '../../types/model';
 import type { GlyphName } from '../common/Glyph';
@@ -10,8 +10,8 @@ export interface MediaProps {
   attachment: Attachment;
   /** Undefined while the file is being looked for. */
   uri?: string;
-  /** Whether it fills its parent, rather than taking its own height. */
-  fills: boolean;
+  /** The height of the box that it has to fit, if there is one. */
+  height?: number;
   /** A button at its corner or its end. */
   accessory?: ReactNode;
 }
@@ -33,21 +33,14 @@ export const nameOf = ({ kind, name }: Attachment): string =>
 const NARROWEST = 3 / 4;
 const WIDEST = 3;
 
-/** The box of a photo or a video of the given shape. */
-export const frameOf = (
-  fills: boolean,
-  { width, height }: Pick<Attachment, 'width' | 'height'>,
-): ViewStyle[] => [
-  mediaStyles.frame,
-  fills
-    ? mediaStyles.filling
-    : {
-        aspectRatio:
-          width && height
-            ? Math.min(WIDEST, Math.max(NARROWEST, width / height))
-            : 16 / 9,
-      },
-];
+/** The width over the height of the box for a photo or a video of the given shape. */
+export const ratioOf = ({
+  width,
+  height,
+}: Pick<Attachment, 'width' | 'height'>): number =>
+  width && height
+    ? Math.min(WIDEST, Math.max(NARROWEST, width / height))
+    : 16 / 9;
 
 export const mediaStyles = StyleSheet.create({
   frame: { width: '100%', borderRadius: corner.m, overflow: 'hidden' },
