@@ -37,7 +37,7 @@ const SlidingPanel: React.FC<Props> = ({ control, title, children }) => {
   // A link can put another screen in front, and this sheet's actions are not for it.
   const inFront = useIsFocused();
   useEffect(() => {
-    if (!inFront) void control.hide();
+    if (!inFront) control.onSlidAway();
   }, [inFront, control]);
 
   // The library's drag would take the touches of content that has to scroll, so it stays off.
