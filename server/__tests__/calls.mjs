@@ -2,6 +2,10 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { backendAt } from '../../src/api/index.ts';
+import { refreshEntitlement } from '../../src/store/pro.ts';
+import { switchSyncOn } from '../../src/store/sync.ts';
+import { ManualClock } from '../../standins/clock.ts';
+import { SyncDevice } from '../../standins/syncDevice.ts';
 
 export const AT = '2027-01-06T08:00:00.000Z';
 
@@ -76,4 +80,14 @@ export async function pullAll(backend, user, cursor = 0) {
   return page.more
     ? [...records, ...(await pullAll(backend, user, page.cursor))]
     : records;
+}
+
+/** The app itself, over memory, with sync on. Phones that share `keychain` are one user's. */
+export async function phoneOn(server, keychain) {
+  const phone = new SyncDevice(clientOf(server), keychain, new ManualClock());
+  await phone.launch();
+  await phone.dispatch(refreshEntitlement());
+  await phone.dispatch(switchSyncOn());
+  await phone.sync();
+  return phone;
 }

@@ -1,6 +1,6 @@
 // The media folder.
 import { constants } from 'node:fs';
-import { open, rm, type FileHandle } from 'node:fs/promises';
+import { open, rm, stat, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 
@@ -28,6 +28,16 @@ export class Blobs {
       if (bytesWritten < chunk.length) throw new Error('A short write');
     });
     if (offset === 0) await durably(await open(this.folder));
+  }
+
+  /** Zero for one that is not there. */
+  async size(name: string): Promise<number> {
+    try {
+      return (await stat(join(this.folder, name))).size;
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code === 'ENOENT') return 0;
+      throw error;
+    }
   }
 
   async read(name: string, offset: number, length: number): Promise<Readable> {

@@ -36,6 +36,8 @@ const environmentSchema = z.object({
 export type Config = z.infer<typeof environmentSchema> & {
   /** Accepts the preview's local purchases, and calls from pages on this computer. */
   development: boolean;
+  /** The data has just been put back from a backup. */
+  restored: boolean;
   /** In bytes. */
   textQuota: number;
   mediaQuota: number;
@@ -51,12 +53,15 @@ export function readConfig(
   if (!settings.success) throw new Error(z.prettifyError(settings.error));
   const { values } = parseArgs({
     args,
-    options: { development: { type: 'boolean', default: false } },
+    options: {
+      development: { type: 'boolean', default: false },
+      restored: { type: 'boolean', default: false },
+    },
   });
   return {
     ...settings.data,
     DATA_DIR: resolve(settings.data.DATA_DIR),
-    development: values.development,
+    ...values,
     textQuota: inBytes(settings.data.TEXT_QUOTA_MIB),
     mediaQuota: inBytes(settings.data.MEDIA_QUOTA_MIB),
     largestFile: inBytes(settings.data.MAX_FILE_MIB),

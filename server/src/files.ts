@@ -86,8 +86,8 @@ export async function download(
   place: Place,
 ): Promise<{ stream: Readable; length: number }> {
   const { blob, bytes, received } = await fileAt(db, place);
-  if (received < bytes)
-    throw new Refused('missing', 'The file has not been fully uploaded');
+  if (received < bytes || (await blobs.size(blob)) < bytes)
+    throw new Refused('missing', 'The server does not hold the whole file');
   if (place.offset >= bytes)
     throw new Refused('malformed', 'The offset is past the end of the file');
   const length = Math.min(CHUNK_BYTES, bytes - place.offset);

@@ -9,6 +9,7 @@ import { Blobs } from './blobs';
 import type { Config } from './config';
 import { openRows } from './database';
 import { sweepDiscarded } from './fileRows';
+import { recover } from './recovery';
 import { Refused } from './refused';
 import { accountOf, addCalls } from './routes';
 
@@ -33,6 +34,7 @@ export async function createServer(config: Config): Promise<FastifyInstance> {
   const blobs = new Blobs(media);
   const db = await openRows(config);
   await sweepDiscarded(db, blobs);
+  if (config.restored) await recover(db, blobs);
 
   const server = Fastify({ requestTimeout: REQUEST_TIMEOUT_MS });
   server.addHook('onClose', () => db.destroy());
