@@ -15,7 +15,7 @@ import type { Thunk } from './state';
 /** Once `isOver`, it writes nothing: a restore may have put another journal in this one's place. */
 export const syncHost =
   (isOver: () => boolean): Thunk<Host> =>
-  (dispatch, getState, { vault, services }) => {
+  (dispatch, getState, { drafts, vault, services }) => {
     const journal = (): JournalState => getState().journal;
     const whileOn =
       <Args extends unknown[], Result>(call: (...args: Args) => Result) =>
@@ -34,7 +34,13 @@ export const syncHost =
         attachments: rowsOf(journal().attachments),
       }),
       damaged: () => journal().damaged,
-      flush: () => dispatch(flushDrafts()),
+      flush() {
+        const before = journal().ideas;
+        dispatch(flushDrafts());
+        return [...drafts.keys()].filter(
+          id => rowOf(before, id) !== rowOf(journal().ideas, id),
+        );
+      },
       commit: write,
       async readEntry(key) {
         await vault.drain();

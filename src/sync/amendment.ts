@@ -1,5 +1,4 @@
 // The records that one reply from the server changes, gathered into a single commit.
-import { CABINET_SWATCHES } from '../constants/tokens';
 import type { Change } from '../journal/format';
 import type { Attachment, Cabinet, Idea } from '../types/model';
 import {
@@ -14,6 +13,8 @@ type Standing = Pick<Idea, 'syncState' | 'revision'>;
 
 /** An attachment's `revision` says only that the server holds its whole file. */
 const ON_SERVER = 1;
+/** Fills the fields that a cabinet's tombstone does not carry. */
+const NO_LOOK = { name: '', colour: '#000000', icon: '', sortIndex: 0 };
 
 export class Amendment implements JournalView {
   private readonly ideas = new Map<string, Idea>();
@@ -62,7 +63,7 @@ export class Amendment implements JournalView {
     const common = { id, updatedAt, createdAt, deleted, ...standing };
     if (record.kind === 'cabinet') {
       const { name, colour, icon, sortIndex } = record.deleted
-        ? { name: '', colour: CABINET_SWATCHES.slate, icon: '', sortIndex: 0 }
+        ? NO_LOOK
         : record;
       this.cabinets.set(id, { ...common, name, colour, icon, sortIndex });
       return;

@@ -43,13 +43,17 @@ export class Exchange {
       if (page.rows.length > 0) {
         any = true;
         // Nothing is awaited from here to the commit, so no keystroke can fall between them.
-        this.host.flush();
+        const beingWritten = this.host.flush();
         const amendment = new Amendment(this.host, page.files);
-        const mark = this.host.copyMark();
+        const copyMark = this.host.copyMark();
         for (const row of page.rows) {
           const key = recordKey(row.record);
           const base = recordAt(amendment, key)?.revision;
-          mergeRow(amendment, row, sent[key] ?? [], mark);
+          mergeRow(amendment, row, {
+            sent: sent[key] ?? [],
+            beingWritten: beingWritten.includes(row.record.id),
+            copyMark,
+          });
           if (base !== row.revision) delete sent[key];
         }
         Object.assign(this.ledger, { epoch: page.epoch, cursor: page.cursor });

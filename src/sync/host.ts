@@ -17,8 +17,8 @@ export interface Host extends JournalView {
   everything(): SyncedRecords;
   /** How many damaged records have been set aside. */
   damaged(): number;
-  /** Puts the open drafts' unsaved words into the journal before it returns. */
-  flush(): void;
+  /** Puts the open drafts' unsaved words into the journal, and returns the ids of the ideas that had any. */
+  flush(): string[];
   /** Shows in lookups at once, and resolves when on disk. Throws once the session has ended. */
   commit(change: Change): Promise<void>;
   readEntry(key: string): Promise<string | null>;

@@ -18,12 +18,18 @@ function addCopy(journal: Amendment, copy: WireIdea): void {
   );
 }
 
-/** `sent` are this record's pushes that got no answer. */
+interface Circumstances {
+  /** This record's pushes that got no answer. */
+  sent: Sent[];
+  /** It had unsaved words a moment ago, which makes it the newer whatever the clocks say. */
+  beingWritten: boolean;
+  copyMark: string;
+}
+
 export function mergeRow(
   journal: Amendment,
   { record: theirs, revision, tags }: Pulled,
-  sent: Sent[],
-  copyMark: string,
+  { sent, beingWritten, copyMark }: Circumstances,
 ): void {
   const local = journal[theirs.kind](theirs.id);
   const take = (): void =>
@@ -39,7 +45,7 @@ export function mergeRow(
   if (arrived && arrived.tag === tags[tags.length - 1]) return keep();
 
   const mine = toWire(journal, local);
-  const wins = mineWins(mine, theirs);
+  const wins = beingWritten || mineWins(mine, theirs);
   const copy = wins
     ? copyOfLoser(theirs, mine, copyMark)
     : copyOfLoser(mine, theirs, copyMark);

@@ -25,6 +25,8 @@ export class Transfers {
   private readonly awaited = new WeakSet<Attachment>();
   /** Fully uploaded, which the next pull will confirm. */
   private readonly uploaded = new WeakSet<Attachment>();
+  /** Files that were on the line when it failed. They go last, in case they were the cause. */
+  private readonly suspects = new Set<string>();
 
   constructor(
     private readonly host: Host,
@@ -40,25 +42,37 @@ export class Transfers {
       const item = this.host.attachment(id);
       if (item && !this.awaited.has(item)) this.queue.add(id);
     }
+    for (const id of this.suspects) {
+      if (this.queue.delete(id)) this.queue.add(id);
+    }
   }
 
   /** Empties the queue. A file that fails is left for the next time, and the rest go on. */
   async run(line: Line): Promise<Outcome> {
     const outcome: Outcome = { uploaded: false };
-    let mayUpload = true;
+    /** Uploads of this size or more would be refused. */
+    let ceiling = Infinity;
     for (const id of this.queue) {
       this.queue.delete(id);
+      const item = this.wanted(id);
+      if (!item) continue;
       try {
-        const item = this.wanted(id);
-        if (item && (await this.transfer(line, item, mayUpload)))
+        if (await this.transfer(line, item, item.bytes < ceiling)) {
           outcome.uploaded = true;
+          // A round may have queued it again meanwhile.
+          this.queue.delete(id);
+        }
+        this.suspects.delete(id);
       } catch (error) {
         const reason = error instanceof BackendError && error.reason;
         // The server lacks the record or has freed the file. A push or a pull will settle it.
         if (reason !== 'missing') outcome.error ??= error;
-        if (reason === 'notPro' || reason === 'full') mayUpload = false;
+        if (reason === 'notPro') ceiling = 0;
+        if (reason === 'full' || reason === 'tooLarge') ceiling = item.bytes;
         if (reason === 'unreachable' || reason === 'tooFast') {
           this.queue.clear();
+          this.suspects.delete(id);
+          this.suspects.add(id);
           return { ...outcome, error };
         }
       }
@@ -110,7 +124,6 @@ export class Transfers {
   private async download(line: Line, item: Attachment): Promise<boolean> {
     const { files } = this;
     const partial = `${PARTIAL_DOWNLOADS}/${item.id}`;
-    const path = this.host.pathOf(item);
     let offset = (await files.size(partial)) ?? 0;
     if ((await files.freeSpace()) < item.bytes - offset + SPARE_BYTES)
       throw new DiskFullError();
@@ -123,7 +136,7 @@ export class Transfers {
       offset += chunk.length;
     }
     if (offset !== item.bytes) throw new Error('The file has another size');
-    await files.move(partial, path);
+    await files.move(partial, this.host.pathOf(item));
     return true;
   }
 }
