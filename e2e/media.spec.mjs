@@ -191,6 +191,20 @@ test('an unreadable item is counted, and the others of its pick arrive', async (
   await expectFlow(page, ['<photo>', '<photo>']);
 });
 
+test('a photo is stored without its metadata', async ({ page }) => {
+  const note = Buffer.from('Exif\0\0GPS 48.8584 N');
+  const segment = Buffer.from([0xff, 0xe1, 0, note.length + 2]);
+  const [start, rest] = [photo.buffer.subarray(0, 2), photo.buffer.subarray(2)];
+  await openEditor(page);
+  await attachFiles(page, [
+    { ...photo, buffer: Buffer.concat([start, segment, note, rest]) },
+  ]);
+  const [record] = await storedAttachments(page);
+  const bytes = await storedBytes(page, record);
+  expect(bytes).toHaveLength(record.bytes);
+  expect(bytes.includes('GPS 48')).toBe(false);
+});
+
 test('a missing file shows a placeholder, which can be removed', async ({
   page,
 }) => {
