@@ -1,7 +1,7 @@
 // The bar that rides on the keyboard, with any notes above it.
 import React, { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap, hue } from '../../constants/tokens';
@@ -9,6 +9,7 @@ import { useAttaching } from '../../hooks/useAttaching';
 import { useDictationLanguage } from '../../hooks/useDictationLanguage';
 import type { Editing } from '../../hooks/useEditing';
 import { useView } from '../../hooks/useView';
+import { DockBar } from '../common/DockBar';
 import { Notice } from '../common/Notice';
 import { RoundButton } from '../common/RoundButton';
 import { AttachSheet } from '../media/AttachSheet';
@@ -53,7 +54,7 @@ export const EditorDock: React.FC<Props> = ({ draft, dictation, listen }) => {
       {attaching.isRecording ? (
         <RecorderBar attaching={attaching} />
       ) : (
-        <View style={styles.bar}>
+        <DockBar>
           <RoundButton
             testID="attach"
             glyph="add"
@@ -73,7 +74,7 @@ export const EditorDock: React.FC<Props> = ({ draft, dictation, listen }) => {
           {(locale !== undefined || dictating) && (
             <MicButton dictation={dictation} />
           )}
-        </View>
+        </DockBar>
       )}
       <AttachSheet attaching={attaching} />
     </KeyboardStickyView>
@@ -83,13 +84,4 @@ export const EditorDock: React.FC<Props> = ({ draft, dictation, listen }) => {
 const styles = StyleSheet.create({
   dock: { backgroundColor: hue.card },
   note: { marginHorizontal: gap.m, marginBottom: gap.s },
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: gap.s,
-    minHeight: 72,
-    paddingHorizontal: gap.m,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: hue.line,
-  },
 });

@@ -7,6 +7,7 @@ import { corner, gap, hue } from '../../constants/tokens';
 import type { Attaching } from '../../hooks/useAttaching';
 import { useConfirm } from '../../hooks/useConfirm';
 import { clockFace } from '../../utils/duration';
+import { DockBar } from '../common/DockBar';
 import { Label } from '../common/Label';
 import { RoundButton } from '../common/RoundButton';
 import { ROW_TEXT } from './MediaRow';
@@ -59,7 +60,7 @@ export const RecorderBar: React.FC<Props> = ({
   const time = clockFace(Math.floor(heard.elapsedMs / 1000) * 1000);
 
   return (
-    <View testID="recorder" style={styles.bar}>
+    <DockBar testID="recorder">
       <RoundButton
         glyph="trash-outline"
         label={t('media.throwAway')}
@@ -95,21 +96,11 @@ export const RecorderBar: React.FC<Props> = ({
         onPress={finishRecording}
         style={styles.stop}
       />
-    </View>
+    </DockBar>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: gap.s,
-    minHeight: 72,
-    paddingHorizontal: gap.m,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: hue.line,
-    backgroundColor: hue.card,
-  },
   meter: {
     flex: 1,
     flexDirection: 'row',

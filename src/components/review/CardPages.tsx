@@ -14,7 +14,7 @@ import { RoundButton } from '../common/RoundButton';
 import { AttachmentView } from '../media/AttachmentView';
 
 const MEDIA_HEIGHTS = {
-  photo: { height: 260, least: 150 },
+  photo: { height: 260, least: 110 },
   video: { height: 200, least: 150 },
   audio: { height: 64 },
   file: { height: 64 },

@@ -38,6 +38,7 @@ async function launched() {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllMocks();
   // The preset's TextInput lacks it.
   TextInput.prototype.setSelection = jest.fn();
 });
@@ -101,8 +102,11 @@ test('a link closes the sheet of the screen that it covers', async () => {
   await tap(screen.getByTestId('more'));
   const sheet = () => screen.UNSAFE_getByType(Modal);
   expect(sheet().props.visible).toBe(true);
-  const [, onLink] = Linking.addEventListener.mock.calls.at(-1);
-  act(() => onLink({ url: 'ideajournal://new' }));
+  act(() =>
+    Linking.addEventListener.mock.calls.forEach(([, onLink]) =>
+      onLink({ url: 'ideajournal://new' }),
+    ),
+  );
   await pass(2000);
   expect(sheet().props.visible).toBe(false);
 });
