@@ -93,7 +93,7 @@ test('the switch needs Pro and iCloud, and until then nothing is sent', async ({
 test('a build with no server says so', async ({ page }) => {
   await launch(page, '&server=');
   await openTab(page, 'Settings');
-  await expect(row(page)).toContainText('This build has no sync server');
+  await expect(words(page, 'This build has no sync server')).toBeVisible();
   await expect(row(page)).toBeDisabled();
   await expectAccessible(page);
 });

@@ -87,7 +87,7 @@ export function useSyncSwitch(): SyncSwitch {
   }
 
   function headline(): string {
-    if (!available) return t('sync.noServer');
+    if (!available) return t('sync.off');
     if (!on) return t(syncedBefore && !isPro ? 'sync.offLapsed' : 'sync.off');
     if (trouble === 'paused') return t('sync.paused');
     if (status.busy) return t('sync.busy');

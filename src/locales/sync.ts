@@ -2,7 +2,7 @@ const en = {
   title: 'Sync',
   where:
     'Synced ideas and their media are stored on this app’s server, under a secret in your iCloud Keychain. They are not end-to-end encrypted.',
-  noServer: 'This build has no sync server',
+  noServer: 'This build has no sync server.',
   off: 'Off',
   offLapsed: 'Switch on to download what you synced',
   busy: 'Syncing…',
@@ -39,7 +39,7 @@ const zh: typeof en = {
   title: '同步',
   where:
     '同步的想法及其媒体保存在本应用的服务器上，凭 iCloud 钥匙串中的密钥访问，未经端到端加密。',
-  noServer: '此版本未配置同步服务器',
+  noServer: '此版本未配置同步服务器。',
   off: '已关闭',
   offLapsed: '开启后可下载已同步的内容',
   busy: '正在同步…',

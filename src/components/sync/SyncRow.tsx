@@ -1,17 +1,18 @@
 // Settings' row for sync: the switch, how sync stands, and where synced ideas are kept.
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CABINET_SWATCHES, gap, hue } from '../../constants/tokens';
 import { useSyncSwitch } from '../../hooks/useSyncSwitch';
 import { Glyph } from '../common/Glyph';
 import { Label } from '../common/Label';
 import { Notice } from '../common/Notice';
 import { TileRow } from '../common/TileRow';
+import { Toggle } from '../common/Toggle';
 
 /** The whole row is the control, so in a browser the switch is kept from the keyboard too. */
 const UNFOCUSABLE = { inert: true };
-const WHITE_THUMB = { thumbColor: hue.onFill, activeThumbColor: hue.onFill };
+const TRACK = { true: hue.accent, false: hue.line };
 
 export const SyncRow: React.FC = () => {
   const { t } = useTranslation();
@@ -38,11 +39,7 @@ export const SyncRow: React.FC = () => {
             <Glyph name="lock-closed" size={18} />
           ) : (
             <View aria-hidden style={styles.shownOnly} {...UNFOCUSABLE}>
-              <Switch
-                value={on}
-                trackColor={{ true: hue.accent }}
-                {...WHITE_THUMB}
-              />
+              <Toggle value={on} trackColor={TRACK} />
             </View>
           )
         }
@@ -56,11 +53,9 @@ export const SyncRow: React.FC = () => {
           style={styles.note}
         />
       )}
-      {available && (
-        <Label variant="caption" colour={hue.softInk} style={styles.where}>
-          {t('sync.where')}
-        </Label>
-      )}
+      <Label variant="caption" colour={hue.softInk} style={styles.where}>
+        {t(available ? 'sync.where' : 'sync.noServer')}
+      </Label>
     </View>
   );
 };
