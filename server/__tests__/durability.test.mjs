@@ -17,6 +17,7 @@ import {
   pullAll,
   refused,
   someBytes,
+  storeFile,
 } from './calls.mjs';
 import { runSql, withEachDatabase } from './databases.mjs';
 import {
@@ -80,6 +81,26 @@ withEachDatabase(newServer => {
     assert.ok([0, 999].includes(held - offset));
     await backend.upload(user, fileId, held, data.slice(held));
     assert.deepEqual(await backend.download(user, fileId, 0), data);
+  });
+
+  test('--restored starts a new epoch, and asks again for lost files', async () => {
+    const server = await (await newServer()).start();
+    const [backend, user] = [clientOf(server), newUser()];
+    const data = someBytes(9);
+    const lost = await storeFile(backend, user, data);
+    const media = join(server.folder, 'media');
+    removeFolder(join(media, readdirSync(media)[0]));
+    const kept = await storeFile(backend, user, data);
+    await refused(backend.download(user, lost.fileId, 0), 'missing');
+    const before = await backend.pull(user, 0);
+
+    await server.stop();
+    await server.start('--restored');
+    const { epoch, files } = await backend.pull(user, 0);
+    assert.notEqual(epoch, before.epoch);
+    assert.deepEqual(files, [kept.fileId]);
+    await backend.upload(user, lost.fileId, 0, data);
+    assert.deepEqual(await backend.download(user, lost.fileId, 0), data);
   });
 
   for (const version of readdirSync(FIXTURES)) {

@@ -1,6 +1,7 @@
 // Work that is cut short goes on from where it stopped, also after a relaunch.
 import { randomBytes } from 'node:crypto';
 import { seedIdeas } from '../../../standins/seed';
+import { databaseNameOf, keyOf } from '../../journal/format';
 import { BackendError } from '../../types/sync';
 import { CHUNK_BYTES } from '../../types/syncWire';
 import { account, bodies, bytes, settle, text, through } from './devices';
@@ -117,6 +118,19 @@ test('a full disk stops downloads, not text, and they go on when there is room',
   receiver.app.faults.diskFull = false;
   await receiver.sync();
   expect(holdsVideo(receiver)).toBe(true);
+});
+
+test('an idea that is damaged in storage comes back from the server', async () => {
+  const device = await account().phone();
+  await device.write('a', { body: 'Words' });
+  await device.sync();
+  const { journalId } = device.app.runtime.vault;
+  const database = await device.databases.open(databaseNameOf(journalId));
+  await database.setMany({ [keyOf('ideas', 'a')]: '{"cut' });
+  await device.launch();
+  await device.sync();
+  expect(device.state.journal.damaged).toBe(1);
+  expect(bodies(device)).toEqual(['Words']);
 });
 
 test('a server that has lost everything is filled again', async () => {
