@@ -15,7 +15,7 @@ import { newId } from '../utils/ids';
 import { Amendment } from './amendment';
 import type { Backlog } from './backlog';
 import type { Host } from './host';
-import { ledgerEntries, type Ledger } from './ledger';
+import { bookmarkEntries, type Bookmark } from './bookmark';
 import type { Line } from './line';
 import { mergeRow } from './merge';
 import { isIdea, liveAttachments, recordAt, toWire } from './wire';
@@ -27,15 +27,15 @@ export class Exchange {
   constructor(
     private readonly host: Host,
     private readonly backlog: Backlog,
-    public ledger: Ledger,
+    public bookmark: Bookmark,
   ) {}
 
   /** Pulls until nothing is left, and resolves with whether anything came. */
   async pull(line: Line): Promise<boolean> {
     let any = false;
     for (;;) {
-      const page = await line.pull(this.ledger.cursor);
-      const { epoch, cursor, sent } = this.ledger;
+      const page = await line.pull(this.bookmark.cursor);
+      const { epoch, cursor, sent } = this.bookmark;
       if ((epoch && page.epoch !== epoch) || page.cursor < cursor) {
         await this.startOver();
         continue;
@@ -56,7 +56,10 @@ export class Exchange {
           });
           if (base !== row.revision) delete sent[key];
         }
-        Object.assign(this.ledger, { epoch: page.epoch, cursor: page.cursor });
+        Object.assign(this.bookmark, {
+          epoch: page.epoch,
+          cursor: page.cursor,
+        });
         await this.save(amendment.change());
       }
       if (!page.more) return any;
@@ -89,7 +92,7 @@ export class Exchange {
   }
 
   /** Makes every record new to the server, as after a restore. Cut short, it is simply done again. */
-  async startOver(identity = this.ledger.identity): Promise<void> {
+  async startOver(identity = this.bookmark.identity): Promise<void> {
     const renewed = async <Row extends { id: string; revision?: number }>(
       rows: Row[],
       current: (id: string) => Row | undefined,
@@ -112,7 +115,7 @@ export class Exchange {
     }));
     await renewed(all.ideas, host.idea, ideas => ({ ideas }));
     await renewed(all.cabinets, host.cabinet, cabinets => ({ cabinets }));
-    this.ledger = { identity, cursor: 0, sent: {}, damaged: host.damaged() };
+    this.bookmark = { identity, cursor: 0, sent: {}, damaged: host.damaged() };
     await this.save();
   }
 
@@ -131,11 +134,11 @@ export class Exchange {
 
   /** A version keeps its tag however often it is sent. */
   private tag(key: RecordKey, { updatedAt }: Idea | Cabinet): string {
-    const earlier = this.ledger.sent[key] ?? [];
+    const earlier = this.bookmark.sent[key] ?? [];
     const same = earlier.find(sent => sent.updatedAt === updatedAt);
     if (same) return same.tag;
     const tag = newId().slice(-12);
-    this.ledger.sent[key] = [...earlier, { tag, updatedAt }].slice(
+    this.bookmark.sent[key] = [...earlier, { tag, updatedAt }].slice(
       -REMEMBERED_SENDS,
     );
     return tag;
@@ -155,16 +158,19 @@ export class Exchange {
         revision: receipt.revisions[index],
         syncState: local.updatedAt === record.updatedAt ? 'synced' : 'pending',
       });
-      delete this.ledger.sent[key];
+      delete this.bookmark.sent[key];
     });
-    this.ledger.epoch ??= receipt.epoch;
+    this.bookmark.epoch ??= receipt.epoch;
     // With nothing in between, there is no need to pull back what was just pushed.
-    if (receipt.from === this.ledger.cursor)
-      this.ledger.cursor = receipt.cursor;
+    if (receipt.from === this.bookmark.cursor)
+      this.bookmark.cursor = receipt.cursor;
     return this.save(amendment.change());
   }
 
   private save(change: Change = {}): Promise<void> {
-    return this.host.commit({ ...change, entries: ledgerEntries(this.ledger) });
+    return this.host.commit({
+      ...change,
+      entries: bookmarkEntries(this.bookmark),
+    });
   }
 }

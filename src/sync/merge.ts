@@ -3,7 +3,7 @@ import { edited } from '../journal/records';
 import type { Pulled, WireIdea } from '../types/syncWire';
 import type { Amendment } from './amendment';
 import { copyOfLoser, mineWins } from './conflict';
-import type { Sent } from './ledger';
+import type { Sent } from './bookmark';
 import { toWire } from './wire';
 
 function addCopy(journal: Amendment, copy: WireIdea): void {

@@ -13,7 +13,7 @@ import { Exchange } from './exchange';
 import { handOverFiles } from './handover';
 import type { Host } from './host';
 import { ensureIdentity, findIdentity } from './identity';
-import { readLedger } from './ledger';
+import { readBookmark } from './bookmark';
 import { Line } from './line';
 import { Transfers } from './transfers';
 import { Halt, syncTroubleOf } from './trouble';
@@ -109,7 +109,7 @@ export class Session {
     const exchange = (this.exchange ??= new Exchange(
       host,
       backlog,
-      await readLedger(host),
+      await readBookmark(host),
     ));
     const line = await this.connect(exchange);
     await host.refreshEntitlement();
@@ -156,8 +156,8 @@ export class Session {
       ? await ensureIdentity(sync.keychain, clock)
       : await findIdentity(sync.keychain);
     if (!identity) this.halt('otherIdentity');
-    exchange.ledger.identity ??= identity.name;
-    if (exchange.ledger.identity !== identity.name) {
+    exchange.bookmark.identity ??= identity.name;
+    if (exchange.bookmark.identity !== identity.name) {
       if (!consented) this.halt('otherIdentity');
       await exchange.startOver(identity.name);
     }

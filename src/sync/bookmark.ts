@@ -4,11 +4,11 @@ import { parseStored, type Entries } from '../journal/format';
 import { instantSchema } from '../types/model';
 import type { Host } from './host';
 
-const LEDGER_KEY = 'sync';
+const BOOKMARK_KEY = 'sync';
 
 const sentSchema = z.object({ tag: z.string(), updatedAt: instantSchema });
 
-const ledgerSchema = z.object({
+const bookmarkSchema = z.object({
   /** The name of the secret that it syncs under. */
   identity: z.string().optional(),
   epoch: z.string().optional(),
@@ -20,13 +20,13 @@ const ledgerSchema = z.object({
 });
 
 export type Sent = z.infer<typeof sentSchema>;
-export type Ledger = z.infer<typeof ledgerSchema>;
+export type Bookmark = z.infer<typeof bookmarkSchema>;
 
 /** After new damage everything is pulled again, which brings back what was set aside. */
-export async function readLedger(host: Host): Promise<Ledger> {
+export async function readBookmark(host: Host): Promise<Bookmark> {
   const stored = parseStored(
-    ledgerSchema,
-    (await host.readEntry(LEDGER_KEY)) ?? '',
+    bookmarkSchema,
+    (await host.readEntry(BOOKMARK_KEY)) ?? '',
   );
   const damaged = host.damaged();
   return stored?.damaged === damaged
@@ -34,6 +34,6 @@ export async function readLedger(host: Host): Promise<Ledger> {
     : { sent: {}, ...stored, cursor: 0, damaged };
 }
 
-export const ledgerEntries = (ledger: Ledger): Entries => ({
-  [LEDGER_KEY]: JSON.stringify(ledger),
+export const bookmarkEntries = (bookmark: Bookmark): Entries => ({
+  [BOOKMARK_KEY]: JSON.stringify(bookmark),
 });
