@@ -30,6 +30,7 @@ const HARMLESS = {
     TextDecoder: UNREACHED,
     ReadableStream: UNREACHED,
   },
+  axios: { ReadableStream: ASKS_FIRST },
   buffer: { SharedArrayBuffer: ASKS_FIRST },
   i18next: {
     'Intl.PluralRules':
