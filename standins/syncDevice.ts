@@ -1,5 +1,5 @@
 // One phone with sync: the real store and watchers over memory, for tests and benchmarks.
-import type { DraftContent } from '../src/journal/draft';
+import type { DraftContent } from '../src/journal/draftView';
 import { localPathOf } from '../src/journal/format';
 import { freshFields } from '../src/journal/records';
 import { rowsOf } from '../src/journal/table';

@@ -1,5 +1,6 @@
 // Writes phrases into the draft at the caret, makes way for the user's edits, and takes phrases back.
-import type { Draft, Field, UserAction } from '../journal/draft';
+import type { Draft, UserAction } from '../journal/draft';
+import type { Field } from '../journal/draftView';
 import { caretAt, type Splice } from '../journal/splice';
 import { Alarm, type Clock } from '../utils/clock';
 import { fit } from './fit';
@@ -157,6 +158,9 @@ export class Scribe implements PhraseSink {
       this.live === 'written'
         ? this.written[this.written.length - 1]
         : this.placeFor(phrase, spareSelection);
+    // A phrase that is not written breaks the chain.
+    const { unbroken } = this;
+    this.unbroken = 0;
     if (!old) return;
     const { field, start } = old;
     const source = this.draft.textOf(field);
@@ -181,7 +185,7 @@ export class Scribe implements PhraseSink {
       this.live === 'written'
         ? this.written.slice(0, -1)
         : this.written.slice(1 - UNDO_DEPTH);
-    if (!this.live) this.unbroken++;
+    this.unbroken = this.live ? unbroken : unbroken + 1;
     this.written = [
       ...others,
       { ...old, end: start + text.length, spaceAfter },

@@ -1,5 +1,5 @@
 // Where dictated phrases stand in the text, so that each can be taken back.
-import type { Field } from '../journal/draft';
+import type { Field } from '../journal/draftView';
 import type { Range, Splice } from '../journal/splice';
 
 /** Where a phrase stands, with the space before it. */

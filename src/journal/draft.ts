@@ -4,12 +4,17 @@ import type { Attachment } from '../types/model';
 import { Alarm, type Clock } from '../utils/clock';
 import { Emitter } from '../utils/emitter';
 import {
-  caretAt,
-  isSameRange,
-  spliced,
-  type Range,
-  type Splice,
-} from './splice';
+  contentOf,
+  placesOf,
+  textIn,
+  viewOf,
+  withSplice,
+  type Caret,
+  type DraftContent,
+  type DraftView,
+  type Field,
+} from './draftView';
+import { caretAt, isSameRange, type Range, type Splice } from './splice';
 import {
   countParagraphs,
   fromFlow,
@@ -21,61 +26,11 @@ import {
 const SAVE_AFTER_QUIET_MS = 250;
 const SAVE_AT_LEAST_EVERY_MS = 900;
 
-/** The title, or the index of a stretch of the body. */
-export type Field = 'title' | number;
-
-export interface Caret extends Range {
-  field: Field;
-}
-
-export interface DraftContent {
-  title: string;
-  body: string;
-  attachments: Attachment[];
-  cabinetId?: string;
-  favourite: boolean;
-}
-
-export interface DraftView extends Flow, Omit<DraftContent, 'body'> {
-  caret?: Caret;
-  /** The last change was refused for making the text too long. */
-  tooLong?: boolean;
-}
-
 /** What the user did, for dictation to make way for. */
 export type UserAction =
   | { type: 'edit'; field: Field; splice: Splice }
   | { type: 'caret' }
   | { type: 'rearrange' };
-
-export const isBlank = ({ title, body, attachments }: DraftContent): boolean =>
-  attachments.length === 0 && title.trim() === '' && body.trim() === '';
-
-const viewOf = ({ body, ...rest }: DraftContent): DraftView => ({
-  ...rest,
-  ...toFlow(body, rest.attachments),
-});
-
-const textIn = (view: DraftView, field: Field): string =>
-  // A field can outlive its stretch by one render.
-  field === 'title' ? view.title : (view.stretches[field] ?? '');
-
-function withSplice(view: DraftView, field: Field, splice: Splice): DraftView {
-  const text = spliced(textIn(view, field), splice);
-  if (field === 'title') return { ...view, title: text };
-  return {
-    ...view,
-    stretches: view.stretches.map((stretch, index) =>
-      index === field ? text : stretch,
-    ),
-  };
-}
-
-const placesOf = ({ attachments }: DraftContent): string =>
-  attachments.map(({ id, order }) => `${id}@${order}`).join();
-
-// The keyboard's own dictation can leave its placeholder character behind.
-const clean = (text: string): string => text.replace(/\uFFFC/g, '');
 
 export class Draft {
   readonly changes = new Emitter();
@@ -243,20 +198,11 @@ export class Draft {
 
   content(): DraftContent {
     const pending = this.unshown?.();
-    const view = pending
-      ? withSplice(this.current, pending.field, pending.splice)
-      : this.current;
-    const { body, attachments } = fromFlow({
-      ...view,
-      stretches: view.stretches.map(clean),
-    });
-    return {
-      title: clean(view.title),
-      body,
-      attachments,
-      cabinetId: view.cabinetId,
-      favourite: view.favourite,
-    };
+    return contentOf(
+      pending
+        ? withSplice(this.current, pending.field, pending.splice)
+        : this.current,
+    );
   }
 
   /** Hands any unsaved change to the store now. */

@@ -3,7 +3,8 @@
 // iOS silently drops a write that races a keystroke, so a change event may be an edit of an older
 // value than the one last written. The mirror works out which, and applies that edit to the draft.
 import type { Clock } from '../utils/clock';
-import type { Draft, Field } from './draft';
+import type { Draft } from './draft';
+import type { Field } from './draftView';
 import {
   caretAt,
   isSameRange,

@@ -32,11 +32,7 @@ export const movedBy = (
 const isLowSurrogate = (code: number): boolean =>
   code >= 0xdc00 && code <= 0xdfff;
 
-export function commonPrefix(
-  a: string,
-  b: string,
-  most = Math.min(a.length, b.length),
-): number {
+function commonPrefix(a: string, b: string, most: number): number {
   let length = 0;
   while (length < most && a.charCodeAt(length) === b.charCodeAt(length))
     length++;

@@ -1,5 +1,6 @@
 // The open drafts: one for an idea however many hold it, kept in step with the store.
-import { Draft, isBlank, type DraftContent } from '../journal/draft';
+import { Draft } from '../journal/draft';
+import { isBlank, type DraftContent } from '../journal/draftView';
 import { deleteIdea, saveIdea } from './ideas';
 import { selectAttachments, selectIdea } from './selectors';
 import type { RootState, Runtime, Thunk, Watcher } from './state';

@@ -1,6 +1,6 @@
 // Saving, marking and deleting ideas.
 import { shallowEqual } from 'react-redux';
-import { isBlank, type DraftContent } from '../journal/draft';
+import { isBlank, type DraftContent } from '../journal/draftView';
 import {
   attachmentTombstone,
   blankIdea,

@@ -76,7 +76,7 @@ export const presetSchema = z.object({
 /** When the idea with this id was last met in review. */
 export const sightingSchema = z.object({ id: idSchema, at: instantSchema });
 
-export const reviewScopeSchema = z.object({
+const reviewScopeSchema = z.object({
   cabinetIds: z.array(idSchema),
   favouritesOnly: z.boolean(),
   /** Whole local days, as `YYYY-MM-DD`. */

@@ -7,5 +7,9 @@ import { hue } from '../../constants/tokens';
 const WEB_THUMB = { activeThumbColor: hue.onFill };
 
 export const Toggle: React.FC<SwitchProps> = props => (
-  <Switch trackColor={{ true: hue.accent }} {...WEB_THUMB} {...props} />
+  <Switch
+    trackColor={{ true: hue.accent, false: hue.line }}
+    {...WEB_THUMB}
+    {...props}
+  />
 );

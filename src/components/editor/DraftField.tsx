@@ -18,7 +18,8 @@ import {
 import { hue } from '../../constants/tokens';
 import { useServices } from '../../hooks/runtime';
 import { useView } from '../../hooks/useView';
-import type { Draft, Field } from '../../journal/draft';
+import type { Draft } from '../../journal/draft';
+import type { Field } from '../../journal/draftView';
 import { FieldMirror } from '../../journal/fieldMirror';
 import { caretAt } from '../../journal/splice';
 import { setSelection } from '../../utils/setSelection';

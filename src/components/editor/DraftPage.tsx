@@ -7,7 +7,7 @@ import { gap, typeScale } from '../../constants/tokens';
 import { useCaretInView } from '../../hooks/useCaretInView';
 import type { Editing } from '../../hooks/useEditing';
 import { useView } from '../../hooks/useView';
-import type { Field } from '../../journal/draft';
+import type { Field } from '../../journal/draftView';
 import { caretAt } from '../../journal/splice';
 import { AttachmentBlock } from '../media/AttachmentBlock';
 import { DraftField } from './DraftField';

@@ -9,7 +9,7 @@ import type { Editing } from '../../hooks/useEditing';
 import { useMarking } from '../../hooks/useMarking';
 import { useSheet } from '../../hooks/useSheet';
 import { useView } from '../../hooks/useView';
-import { isBlank } from '../../journal/draft';
+import { isBlank } from '../../journal/draftView';
 import { dateLabel, timeLabel } from '../../locales/dates';
 import { deleteIdea } from '../../store/ideas';
 import { selectIdea } from '../../store/selectors';

@@ -12,7 +12,6 @@ import { Toggle } from '../common/Toggle';
 
 /** The whole row is the control, so in a browser the switch is kept from the keyboard too. */
 const UNFOCUSABLE = { inert: true };
-const TRACK = { true: hue.accent, false: hue.line };
 
 export const SyncRow: React.FC = () => {
   const { t } = useTranslation();
@@ -39,7 +38,7 @@ export const SyncRow: React.FC = () => {
             <Glyph name="lock-closed" size={18} />
           ) : (
             <View aria-hidden style={styles.shownOnly} {...UNFOCUSABLE}>
-              <Toggle value={on} trackColor={TRACK} />
+              <Toggle value={on} />
             </View>
           )
         }
