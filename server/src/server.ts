@@ -49,6 +49,8 @@ export async function createServer(config: Config): Promise<FastifyInstance> {
   server.setErrorHandler<FastifyError>((error, request, reply) => {
     const refusal = asRefusal(error, request.routeOptions.bodyLimit);
     if (!refusal) log('fault', error.name, error.code ?? '');
+    // Closing under a caller that is still sending would hide the refusal. The rest of its body is thrown away.
+    reply.removeHeader('connection');
     return reply.code(refusal ? REFUSALS[refusal.reason] : 500).send({
       error: refusal?.reason ?? 'fault',
       message: refusal?.message ?? 'The server could not finish the call',
