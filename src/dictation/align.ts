@@ -94,14 +94,16 @@ export function align(older: string, newer: string): Alignment {
 }
 
 const NEAR = 40;
+const MOST_MARKS = 3;
 
 const lowerWords = (text: string, from: number, to?: number): string[] =>
   wordsIn(text, Math.max(0, from), to).map(word => word.text.toLowerCase());
 
 /** Whether the newer text adds nothing but marks and capitals at the end. */
 export const endAlike = (older: string, newer: string): boolean =>
+  newer.length - older.length <= MOST_MARKS &&
   lowerWords(older, older.length - NEAR).join() ===
-  lowerWords(newer, older.length - NEAR).join();
+    lowerWords(newer, older.length - NEAR).join();
 
 /** Whether the older text's last word has taken in more sound, given where the texts align. */
 export function lastWordGrew(
@@ -109,6 +111,8 @@ export function lastWordGrew(
   newer: string,
   end: number,
 ): boolean {
+  if (end === older.length && newer.endsWith(older.slice(-NEAR), end))
+    return false;
   const last = lowerWords(older, older.length - NEAR).pop() ?? '';
   const aligned = lowerWords(newer, end - NEAR, end).pop() ?? '';
   const [next = ''] = lowerWords(newer, end, end + NEAR);

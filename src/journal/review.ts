@@ -73,18 +73,31 @@ export interface Standing {
   left: number;
 }
 
-/** `isDue` is false for a card that was deleted or archived before its turn. */
+/** Marks the places in the queue of the ideas that are neither deleted nor archived. */
+export function dueIn(
+  queue: readonly string[],
+  places: ReadonlyMap<string, number>,
+  filing: readonly Filed[],
+): Uint8Array {
+  const due = new Uint8Array(queue.length);
+  for (const { id, archived } of filing) {
+    const place = places.get(id);
+    if (place !== undefined && !archived) due[place] = 1;
+  }
+  return due;
+}
+
 export function standingOf(
   queue: readonly string[],
   { position, handled }: Pick<ReviewProgress, 'position' | 'handled'>,
-  isDue: (id: string) => boolean,
+  due: Uint8Array,
 ): Standing {
-  let card: Standing['card'];
+  const index = due.indexOf(1, position);
   let left = 0;
-  for (let index = position; index < queue.length; index++) {
-    if (!isDue(queue[index])) continue;
-    card ??= { id: queue[index], index };
-    left++;
-  }
-  return { card, handled, left };
+  for (let place = position; place < due.length; place++) left += due[place];
+  return {
+    card: index < 0 ? undefined : { id: queue[index], index },
+    handled,
+    left,
+  };
 }

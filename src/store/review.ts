@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { edited } from '../journal/records';
 import {
+  dueIn,
   inScope,
   isNarrowed,
   queueOf,
@@ -49,11 +50,17 @@ function selectProgress({
     : undefined;
 }
 
-const selectUnarchived = createSelector([selectFiling], filing => {
-  const ids = new Set<string>();
-  filing.forEach(({ id, archived }) => archived || ids.add(id));
-  return ids;
-});
+const NO_QUEUE: string[] = [];
+const selectQueue = (state: RootState): string[] =>
+  state.journal.reviewSession?.queue ?? NO_QUEUE;
+const selectPlaces = createSelector(
+  [selectQueue],
+  queue => new Map(queue.map((id, place) => [id, place])),
+);
+const selectDue = createSelector(
+  [selectQueue, selectPlaces, selectFiling],
+  dueIn,
+);
 
 const selectInScope = createSelector(
   [selectFiling, selectScope, selectCabinetIds],
@@ -62,13 +69,9 @@ const selectInScope = createSelector(
 
 /** Undefined before the first round. */
 export const selectStanding = createSelector(
-  [
-    (state: RootState) => state.journal.reviewSession?.queue,
-    selectProgress,
-    selectUnarchived,
-  ],
-  (queue, progress, unarchived): Standing | undefined =>
-    queue && progress && standingOf(queue, progress, id => unarchived.has(id)),
+  [selectQueue, selectProgress, selectDue],
+  (queue, progress, due): Standing | undefined =>
+    progress && standingOf(queue, progress, due),
 );
 
 /** A round with no swipe yet takes in new ideas, so it counts them. Undefined while loading. */
@@ -122,7 +125,7 @@ export const resumeRound = (): Thunk => (dispatch, getState) => {
   const progress = selectProgress(state);
   if (!selectIsWhole(state) || progress?.handled) return;
   const queue = freshQueue(state, selectScope(state));
-  if (!progress || !shallowEqual(queue, state.journal.reviewSession?.queue))
+  if (!progress || !shallowEqual(queue, selectQueue(state)))
     void dispatch(storeRound(selectScope(state), queue));
 };
 
@@ -191,7 +194,7 @@ export const watchScope: Watcher = (dispatch, getState, { watch }) =>
       const state = getState();
       const progress = selectProgress(state);
       const passed = new Set(
-        state.journal.reviewSession?.queue.slice(0, progress?.position ?? 0),
+        selectQueue(state).slice(0, progress?.position ?? 0),
       );
       const rest = freshQueue(state, WHOLE_JOURNAL).filter(
         id => !passed.has(id),
