@@ -54,7 +54,8 @@ export class PhraseTracker {
 
     if (reading === 'startsAgain') {
       this.closePhrase();
-      this.earlier += ` ${this.transcript}`;
+      // Joined, since += would keep a node for every phrase.
+      this.earlier = [this.earlier, this.transcript].join(' ');
       this.closed = '';
       this.closedBefore = undefined;
       this.frozen = false;

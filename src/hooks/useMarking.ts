@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import i18next from 'i18next';
 import { markIdea } from '../store/ideas';
 import { announce } from '../utils/announce';
 import { useAct } from './runtime';
@@ -13,7 +13,7 @@ const SAID = {
 /** Sets or clears a mark, says so, and offers to undo it. */
 export function useMarking(): (id: string, mark: Mark, on: boolean) => void {
   const act = useAct();
-  const { t } = useTranslation();
+  const { t } = i18next;
   return (id, mark, on) => {
     void act(markIdea(id, { [mark]: on }));
     announce(t(`editor.${SAID[mark][on ? 1 : 0]}`), {
